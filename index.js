@@ -1,0 +1,4 @@
+import {startApp} from './src';
+import {createAndroidServices} from './src/native/services';
+
+startApp(createAndroidServices());
