@@ -21,11 +21,21 @@ main {
   position: sticky;
   top: 20px;
   flex: none;
-  overflow: clip;
-  border: 6px solid #16181d;
+  padding: 6px;
   border-radius: 32px;
   background: #16181d;
   box-shadow: 0 12px 32px #0003;
+  overflow: clip;
+
+  /* The bezel lies over the iframe and rounds its corners. */
+  &::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+    border: 6px solid #16181d;
+    border-radius: inherit;
+    pointer-events: none;
+  }
 }
 
 iframe {

@@ -66,8 +66,8 @@ export function trackGesture(startEvent, overlayWindow, onFrame) {
       document.body.setPointerCapture(event.pointerId);
     }
     if (isDragging) {
-      const deltaX = event.clientX - startEvent.clientX;
-      const deltaY = event.clientY - startEvent.clientY;
+      const deltaX = Math.round(event.clientX - startEvent.clientX);
+      const deltaY = Math.round(event.clientY - startEvent.clientY);
       onFrame(
         computeFrame(dragGesture, frame, descriptor.limits, deltaX, deltaY),
       );

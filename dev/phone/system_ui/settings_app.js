@@ -1,3 +1,5 @@
+import {openApp} from '../../device/actions';
+
 const PERMISSION_LABELS = {
   canDrawOverlays: 'Allow display over other apps',
   canPostNotifications: 'Allow notifications',
@@ -18,7 +20,7 @@ export function SettingsApp({device, state}) {
           />
         </label>
       ))}
-      <button className="text-button" onClick={() => device.emit('back')}>
+      <button className="text-button" onClick={() => openApp(device, 'perch')}>
         Back to Perch
       </button>
     </section>
