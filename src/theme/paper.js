@@ -1,0 +1,42 @@
+import memoize from 'lodash/memoize';
+import {
+  applyTransparency,
+  getMutedTextColor,
+  getTextColor,
+  getTitleBarColor,
+  isDarkColor,
+} from '../utils/color';
+
+const LINE_HEIGHT_RATIO = 1.6;
+const MIN_LINE_HEIGHT = 24;
+const TEXT_SHADOW_MIN_TRANSPARENCY = 40;
+
+/** The opaque colors of a paper. They follow the paper, not the day or night theme. */
+export const getPaperColors = memoize(paperColor => {
+  const titleBar = getTitleBarColor(paperColor);
+  return {
+    paper: paperColor,
+    text: getTextColor(paperColor),
+    textMuted: getMutedTextColor(paperColor),
+    titleBar,
+    titleText: getTextColor(titleBar),
+    isDark: isDarkColor(titleBar),
+  };
+});
+
+/** What styled components read as `theme.paper`. */
+export function createPaperTheme({paperColor, transparency, ...typography}) {
+  const colors = getPaperColors(paperColor);
+  return {
+    ...typography,
+    colors,
+    bodyFill: applyTransparency(colors.paper, transparency),
+    titleBarFill: applyTransparency(colors.titleBar, transparency),
+    hasTextShadow: transparency >= TEXT_SHADOW_MIN_TRANSPARENCY,
+    // An integer, or the editor's text drifts away from its check marks.
+    lineHeight: Math.max(
+      Math.round(typography.fontSize * LINE_HEIGHT_RATIO),
+      MIN_LINE_HEIGHT,
+    ),
+  };
+}
