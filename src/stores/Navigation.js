@@ -1,0 +1,33 @@
+import {types} from 'mobx-state-tree';
+
+/** Connects the store with the Activity's navigator, which may not exist yet. */
+export const Navigation = types
+  .model('Navigation')
+  .volatile(() => ({
+    // Null while the navigator is unmounted.
+    routeName: null,
+    // {editorNoteId}: return to the Manager, then open that note unless it is null.
+    request: null,
+  }))
+  .views(self => ({
+    get isOnManager() {
+      return self.routeName === null || self.routeName === 'Manager';
+    },
+  }))
+  .actions(self => ({
+    setRouteName(routeName) {
+      self.routeName = routeName;
+    },
+
+    showManager() {
+      self.request = self.isOnManager ? null : {editorNoteId: null};
+    },
+
+    showEditor(noteId) {
+      self.request = {editorNoteId: noteId};
+    },
+
+    clearRequest() {
+      self.request = null;
+    },
+  }));

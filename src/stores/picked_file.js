@@ -1,0 +1,13 @@
+/** A cache file that cannot be deleted is left for Android to clear. */
+export function deleteFileQuietly(fileSystem, path) {
+  return fileSystem.deleteFile(path).catch(() => {});
+}
+
+/** Returns the result of `readFile`, and deletes the picker's copy of `file`. */
+export async function consumeFile(fileSystem, file, readFile) {
+  try {
+    return await readFile(file);
+  } finally {
+    await deleteFileQuietly(fileSystem, file.path);
+  }
+}
