@@ -1,0 +1,105 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import styled, {useTheme} from 'styled-components/native';
+import {getPaperColor} from '../../theme/selectors';
+import {sizes} from '../../theme/tokens';
+import {joinLines} from '../../utils/lines';
+import {useStore} from '../context';
+import {GutterMarks} from './gutter_marks';
+import {
+  BODY_PADDING_BOTTOM,
+  BODY_PADDING_RIGHT,
+  BODY_PADDING_TOP,
+  TEXT_BREAK_PROPS,
+  lineTypography,
+} from './line_text';
+
+const CONTENT_STYLE = {
+  flexGrow: 1,
+  paddingTop: BODY_PADDING_TOP,
+  paddingBottom: BODY_PADDING_BOTTOM,
+};
+
+const Content = styled.View`
+  flex-grow: 1;
+`;
+
+// No maxLength: it would truncate a paste silently. The store enforces the limit.
+const Input = styled.TextInput.attrs({
+  ...TEXT_BREAK_PROPS,
+  multiline: true,
+  autoFocus: true,
+  scrollEnabled: false,
+  disableFullscreenUI: true,
+  importantForAutofill: 'no',
+  underlineColorAndroid: 'transparent',
+})`
+  ${lineTypography}
+  flex-grow: 1;
+  margin: 0 ${BODY_PADDING_RIGHT}px 0 ${sizes.checkboxGutter}px;
+  color: ${getPaperColor('text')};
+  vertical-align: top;
+`;
+
+/** The edit mode: one input with a plain value, as Android keyboards require. */
+export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
+  const {t} = useTranslation();
+  const {colors, paper} = useTheme();
+  const {editor} = useStore();
+  const {requestedSelection} = editor;
+  const scrollRef = useRef(null);
+  const initialOffsetRef = useRef(scrollOffsetRef.current);
+
+  // A selection that stays controlled makes Android's caret jump while typing.
+  useEffect(() => {
+    if (requestedSelection) {
+      editor.clearRequestedSelection();
+    }
+  }, [editor, requestedSelection]);
+
+  function restoreScrollOffset() {
+    if (initialOffsetRef.current > 0) {
+      scrollRef.current.scrollTo({
+        y: initialOffsetRef.current,
+        animated: false,
+      });
+      initialOffsetRef.current = 0;
+    }
+  }
+
+  function changeText({nativeEvent, target}) {
+    const caretIndex = nativeEvent.selection?.end ?? target.selectionEnd;
+    editor.changeText(nativeEvent.text, caretIndex);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardShouldPersistTaps="always"
+      onContentSizeChange={restoreScrollOffset}
+      scrollEventThrottle={16}
+      onScroll={event => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+      }}>
+      <Content>
+        <GutterMarks lines={lines} />
+        <Input
+          aria-label={t('note.text')}
+          placeholder={t('note.placeholder')}
+          placeholderTextColor={paper.colors.textMuted}
+          cursorColor={paper.colors.text}
+          selectionColor={colors.selection}
+          value={joinLines(lines)}
+          selection={requestedSelection ?? undefined}
+          onChange={changeText}
+          onSelectionChange={event =>
+            editor.setSelection(event.nativeEvent.selection)
+          }
+        />
+      </Content>
+    </ScrollView>
+  );
+});

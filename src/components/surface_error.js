@@ -1,0 +1,96 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {getColor} from '../theme/selectors';
+import {radii, shadows, spacing} from '../theme/tokens';
+import {SHADOW_MARGIN} from '../utils/geometry';
+import {parseWindowId} from '../utils/surface_ids';
+import {useStore, useSurfaceId} from './context';
+import {Button} from './controls/button';
+import {IconButton} from './controls/icon_button';
+import {SecondaryText} from './controls/text';
+import {ExclamationTriangleIcon} from './icons';
+import {StatusMessage} from './layout/status_message';
+
+const Background = styled.View`
+  flex: 1;
+  background-color: ${getColor('background')};
+`;
+
+const Panel = styled.ScrollView.attrs({
+  contentContainerStyle: {flexGrow: 1, justifyContent: 'center'},
+  keyboardShouldPersistTaps: 'handled',
+  style: {boxShadow: shadows.paper},
+})`
+  margin: ${SHADOW_MARGIN}px;
+  border-radius: ${radii.note}px;
+  background-color: ${getColor('surface')};
+`;
+
+const Message = styled(SecondaryText)`
+  padding: ${spacing.s}px ${spacing.m}px 0;
+  text-align: center;
+`;
+
+const Actions = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: center;
+`;
+
+/** Replaces a surface that failed to render. It reads no note, and offers a way out. */
+export function SurfaceError({onRetry}) {
+  const {t} = useTranslation();
+  const {dialogs, editor, windows} = useStore();
+  const surfaceId = useSurfaceId();
+  const {kind, noteId} = parseWindowId(surfaceId);
+
+  useEffect(() => editor.stopEditingIn(surfaceId), [editor, surfaceId]);
+
+  if (kind === 'bubble') {
+    return (
+      <Panel>
+        <IconButton
+          Icon={ExclamationTriangleIcon}
+          label={t('renderError.note')}
+          onPress={() => windows.openNote(noteId)}
+        />
+      </Panel>
+    );
+  }
+
+  if (kind === 'note') {
+    return (
+      <Panel>
+        <Message role="alert">{t('renderError.note')}</Message>
+        <Actions>
+          <Button variant="text" label={t('common.retry')} onPress={onRetry} />
+          <Button
+            variant="text"
+            label={t('common.close')}
+            onPress={() => windows.closeNote(noteId)}
+          />
+        </Actions>
+      </Panel>
+    );
+  }
+
+  function recoverSurface() {
+    dialogs.dismissDialog();
+    onRetry();
+  }
+
+  return (
+    <Background>
+      <StatusMessage
+        Icon={ExclamationTriangleIcon}
+        title={t('renderError.title')}
+        message={t('renderError.message')}>
+        <Button
+          label={t(kind === 'dialog' ? 'common.close' : 'common.retry')}
+          onPress={recoverSurface}
+        />
+      </StatusMessage>
+    </Background>
+  );
+}
