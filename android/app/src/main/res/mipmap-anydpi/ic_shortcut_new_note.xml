@@ -1,0 +1,4 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@color/icon_paper" />
+    <foreground android:drawable="@drawable/ic_shortcut_foreground" />
+</adaptive-icon>

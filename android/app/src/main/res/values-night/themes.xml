@@ -1,0 +1,3 @@
+<resources>
+    <style name="AppTheme" parent="NightTheme" />
+</resources>
