@@ -20,7 +20,6 @@ const Background = styled.View`
 const Panel = styled.ScrollView.attrs({
   contentContainerStyle: {flexGrow: 1, justifyContent: 'center'},
   keyboardShouldPersistTaps: 'handled',
-  style: {boxShadow: shadows.paper},
 })`
   margin: ${SHADOW_MARGIN}px;
   border-radius: ${radii.note}px;
@@ -49,7 +48,7 @@ export function SurfaceError({onRetry}) {
 
   if (kind === 'bubble') {
     return (
-      <Panel>
+      <Panel style={shadows.paper}>
         <IconButton
           Icon={ExclamationTriangleIcon}
           label={t('renderError.note')}
@@ -61,7 +60,7 @@ export function SurfaceError({onRetry}) {
 
   if (kind === 'note') {
     return (
-      <Panel>
+      <Panel style={shadows.paper}>
         <Message role="alert">{t('renderError.note')}</Message>
         <Actions>
           <Button variant="text" label={t('common.retry')} onPress={onRetry} />

@@ -21,9 +21,7 @@ import {StatusMessage} from '../components/layout/status_message';
 import {NoteList} from '../components/notes/note_list';
 import {shadows, spacing} from '../theme/tokens';
 
-const FloatingButton = styled(Button).attrs({
-  style: {boxShadow: shadows.raised},
-})`
+const FloatingButton = styled(Button)`
   position: absolute;
   right: ${spacing.l}px;
   bottom: ${({$inset}) => $inset + spacing.l}px;
@@ -81,7 +79,11 @@ export const Manager = observer(function Manager({navigation}) {
         <>
           <SearchField />
           <SearchResults />
-          <FloatingButton {...newNoteProps} $inset={insets.bottom} />
+          <FloatingButton
+            style={shadows.raised}
+            {...newNoteProps}
+            $inset={insets.bottom}
+          />
         </>
       ) : (
         <>

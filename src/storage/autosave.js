@@ -15,6 +15,8 @@ export function createAutosave(repository, {onSaved, onSaveFailed}) {
   const pendingNotes = new Map();
   const pendingValues = new Map();
   let queueTail = Promise.resolve();
+  // A report resumes rendering, whose next pause flushes: repeating it would never end.
+  let isFailureReported = false;
 
   /** Resolves true if `write` succeeded. */
   function enqueueWrite(write) {
@@ -23,6 +25,11 @@ export function createAutosave(repository, {onSaved, onSaveFailed}) {
       () => false,
     );
     return queueTail;
+  }
+
+  function stageChange(pendingMap, key, value) {
+    pendingMap.set(key, value);
+    isFailureReported = false;
   }
 
   function clearIfUnchanged(pendingMap, key, writtenValue) {
@@ -50,7 +57,10 @@ export function createAutosave(repository, {onSaved, onSaveFailed}) {
         onProgress?.((index + 1) / batches.length);
       }
     } catch (error) {
-      onSaveFailed(Array.from(pendingNotes.keys()));
+      if (!isFailureReported) {
+        isFailureReported = true;
+        onSaveFailed(Array.from(pendingNotes.keys()));
+      }
       throw error;
     }
     onSaved();
@@ -76,8 +86,8 @@ export function createAutosave(repository, {onSaved, onSaveFailed}) {
   return {
     flush,
     requestSave,
-    stageNote: note => pendingNotes.set(note.id, note),
-    stageValue: (key, value) => pendingValues.set(key, value),
+    stageNote: note => stageChange(pendingNotes, note.id, note),
+    stageValue: (key, value) => stageChange(pendingValues, key, value),
     deleteNote(noteId) {
       pendingNotes.delete(noteId);
       return enqueueWrite(() => repository.deleteNote(noteId));

@@ -4,7 +4,7 @@ import {createAutosave} from '../storage/autosave';
 import {createRepository} from '../storage/repository';
 import {Backup} from './Backup';
 import {Clipboard} from './Clipboard';
-import {Commands} from './Commands';
+import {CommandQueue} from './CommandQueue';
 import {Device} from './Device';
 import {Dialogs} from './Dialogs';
 import {Editor} from './Editor';
@@ -31,7 +31,7 @@ const Root = types
     unreadableCount: 0,
     backup: createChild(Backup),
     clipboard: createChild(Clipboard),
-    commands: createChild(Commands),
+    commandQueue: createChild(CommandQueue),
     device: createChild(Device),
     dialogs: createChild(Dialogs),
     editor: createChild(Editor),

@@ -8,7 +8,7 @@ const ON_EACH_CHANGE = {fireImmediately: true, equals: compareStructural};
 
 function listenToDevice(store) {
   const {autosave, overlay} = getEnv(store);
-  const {commands, device, dialogs, editor, windows} = store;
+  const {commandQueue, device, dialogs, editor, windows} = store;
 
   overlay.addListener('deviceStateChanged', device.setState);
   overlay.addListener('windowGestureEnded', windows.endGesture);
@@ -20,7 +20,7 @@ function listenToDevice(store) {
     }
   });
   COMMAND_EVENTS.forEach(eventName =>
-    overlay.addListener(eventName, () => commands.runQueuedCommands()),
+    overlay.addListener(eventName, () => commandQueue.runQueuedCommands()),
   );
 
   // Timers stop in the background, so the debounced save would not run.
@@ -97,13 +97,16 @@ function syncWindows(store) {
 
 function syncService(store) {
   const {autosave, overlay} = getEnv(store);
-  const {commands, device, layout, settings, windows} = store;
+  const {commandQueue, device, layout, settings, windows} = store;
 
   function getRequiredCall() {
     const isNeeded =
       device.canDrawOverlays &&
       (settings.showNotification || layout.descriptors.length > 0);
-    if (commands.pendingRunCount > 0 || isNeeded === device.isServiceRunning) {
+    if (
+      commandQueue.pendingRunCount > 0 ||
+      isNeeded === device.isServiceRunning
+    ) {
       return null;
     }
     return isNeeded ? 'startService' : 'stopService';
@@ -133,7 +136,7 @@ export function connectDevice(store) {
   listenToDevice(store);
   endOffScreenInteractions(store);
   autorun(() => getEnv(store).i18n.changeLanguage(store.localization.language));
-  store.commands.runQueuedCommands();
+  store.commandQueue.runQueuedCommands();
   when(
     () => store.isReady,
     () => {

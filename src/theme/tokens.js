@@ -13,9 +13,10 @@ export const sizes = {
   sheetPadding: 20,
   maxContentWidth: 640,
 };
+// Style objects: styled-components would convert box-shadow to iOS-only properties.
 export const shadows = {
-  paper: '0 2px 6px rgba(0, 0, 0, 0.3)',
-  raised: '0 4px 12px rgba(0, 0, 0, 0.22)',
+  paper: {boxShadow: '0 2px 6px rgba(0, 0, 0, 0.3)'},
+  raised: {boxShadow: '0 4px 12px rgba(0, 0, 0, 0.22)'},
 };
 export const MOTION_DURATION_MS = 170;
 

@@ -20,7 +20,7 @@ const MOVE_STEPS = {
   moveToOtherSide: {switchesSide: true},
 };
 
-const Tab = styled(Touchable).attrs({style: {boxShadow: shadows.paper}})`
+const Tab = styled(Touchable)`
   flex: 1;
   align-items: center;
   justify-content: center;
@@ -58,6 +58,7 @@ export const BubbleWindow = observer(function BubbleWindow({noteId}) {
   return (
     <Tab
       {...moveActions}
+      style={shadows.paper}
       label={t('note.restore', {label: localization.getNoteLabel(note)})}
       accessibilityHint={isUnsaved ? t('note.status.notSaved') : undefined}
       $colors={colors}

@@ -1,24 +1,20 @@
 import {observer} from 'mobx-react-lite';
-import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from '../components/context';
 import {DialogHost} from '../components/dialog_host';
 import {Toast} from '../components/toast';
 import {spacing} from '../theme/tokens';
 import {getInsets} from '../utils/geometry';
 
-const Root = styled.View`
-  flex: 1;
-`;
-
 export const DialogWindow = observer(function DialogWindow() {
-  const insets = getInsets(useStore().device);
+  const {device} = useStore();
+  const insets = getInsets(device);
+  // Without initial metrics, the provider renders nothing until it has measured.
+  const initialMetrics = {insets, frame: {x: 0, y: 0, ...device.screenSize}};
   return (
-    <SafeAreaInsetsContext value={insets}>
-      <Root>
-        <DialogHost />
-        <Toast bottom={insets.bottom + spacing.xl} />
-      </Root>
-    </SafeAreaInsetsContext>
+    <SafeAreaProvider initialMetrics={initialMetrics}>
+      <DialogHost />
+      <Toast bottom={insets.bottom + spacing.xl} />
+    </SafeAreaProvider>
   );
 });

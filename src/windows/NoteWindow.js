@@ -12,7 +12,7 @@ import {radii, shadows, spacing} from '../theme/tokens';
 import {SHADOW_MARGIN} from '../utils/geometry';
 
 // boxShadow, unlike elevation, does not show through translucent paper.
-const Paper = styled(Appear).attrs({style: {boxShadow: shadows.paper}})`
+const Paper = styled(Appear)`
   flex: 1;
   overflow: hidden;
   margin: ${SHADOW_MARGIN}px;
@@ -28,7 +28,7 @@ export const NoteWindow = observer(function NoteWindow({noteId}) {
   const isEditing = useStore().editor.isEditing(noteId, useSurfaceId());
   return (
     <NotePaperTheme noteId={noteId} isOpaque={isEditing}>
-      <Paper>
+      <Paper style={shadows.paper}>
         <TitleBar noteId={noteId} />
         <NotSavedMark noteId={noteId} />
         <Body>

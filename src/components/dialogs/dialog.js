@@ -22,7 +22,7 @@ const Scrim = styled.Pressable.attrs({accessible: false, focusable: false})`
   background-color: ${getColor('scrim')};
 `;
 
-const Card = styled(Appear).attrs({style: {boxShadow: shadows.raised}})`
+const Card = styled(Appear)`
   flex-shrink: 1;
   width: 100%;
   max-width: 400px;
@@ -48,7 +48,7 @@ export function Dialog({title, message, actions, onScrimPress, children}) {
   return (
     <Overlay $insets={useSafeAreaInsets()}>
       <Scrim onPress={onScrimPress} />
-      <Card role="dialog" aria-label={title} aria-modal>
+      <Card style={shadows.raised} role="dialog" aria-label={title} aria-modal>
         <ScrollView keyboardShouldPersistTaps="handled">
           <Content>
             <HeadingText role="heading">{title}</HeadingText>

@@ -58,17 +58,16 @@ export const NoteMenu = observer(function NoteMenu({
   // The menu view takes touches natively, so it is only an anchor under the button.
   return (
     <View>
-      <View style={StyleSheet.absoluteFill} aria-hidden>
-        <Menu
-          ref={menuRef}
-          style={StyleSheet.absoluteFill}
-          isAnchoredToRight
-          actions={listMenuItems(menuState.get(), hasWindowItems).map(
-            createAction,
-          )}
-          onPressAction={runAction}
-        />
-      </View>
+      <Menu
+        ref={menuRef}
+        style={StyleSheet.absoluteFill}
+        importantForAccessibility="no"
+        isAnchoredToRight
+        actions={listMenuItems(menuState.get(), hasWindowItems).map(
+          createAction,
+        )}
+        onPressAction={runAction}
+      />
       <PaperButton
         Icon={EllipsisVerticalIcon}
         label={t('note.menu')}

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 import styled from 'styled-components/native';
 import {sizes, spacing} from '../../theme/tokens';
@@ -22,7 +21,7 @@ import {StylePreview} from './style_preview';
 const MIN_HEIGHT_FOR_PINNED_PREVIEW = 520;
 const TRANSPARENCY_STEP = 5;
 
-const Section = styled(View)`
+const Section = styled.View`
   padding: 0 ${sizes.sheetPadding}px;
 `;
 
@@ -51,7 +50,8 @@ export const StyleEditor = observer(function StyleEditor({
   const scrollToIfPending = name => event => {
     if (name === pendingSectionRef.current) {
       pendingSectionRef.current = null;
-      scrollRef.current.scrollTo({
+      // The sheet library's ScrollView exposes its own ref, not the view.
+      scrollRef.current.current.scrollTo({
         y: event.nativeEvent.layout.y,
         animated: false,
       });

@@ -8,7 +8,7 @@ import {LineContent} from '../notes/line_content';
 import {PaperTheme} from '../notes/paper_theme';
 
 // Fixed, so that the sliders stay under the finger while the font size changes.
-const PREVIEW_HEIGHT = 84;
+const PREVIEW_HEIGHT = 92;
 
 const Frame = styled.View`
   overflow: hidden;
@@ -21,8 +21,7 @@ const Frame = styled.View`
 const Paper = styled.View`
   position: absolute;
   inset: 0;
-  flex-flow: row wrap;
-  align-content: center;
+  justify-content: center;
   padding-right: ${spacing.m}px;
   background-color: ${({theme}) => theme.paper.bodyFill};
 `;

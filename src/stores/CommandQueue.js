@@ -6,8 +6,8 @@ function hasSharedContent(command) {
 }
 
 /** Runs what the notification, the tile, the shortcut and the share target queued. */
-export const Commands = types
-  .model('Commands', {pendingRunCount: 0})
+export const CommandQueue = types
+  .model('CommandQueue', {pendingRunCount: 0})
   .actions(self => {
     const {overlay} = getEnv(self);
     let previousRun = Promise.resolve();
