@@ -23,6 +23,7 @@ export function truncateText(text, maxLength) {
       return text.slice(0, index);
     }
   }
+  return '';
 }
 
 /** Converts any text to a single-line title within the length limit. */
