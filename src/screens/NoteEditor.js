@@ -73,7 +73,7 @@ export const NoteEditor = observer(function NoteEditor({navigation, route}) {
   }, [isDeleted, navigation]);
 
   return (
-    <NotePaperTheme noteId={noteId} isOpaque>
+    <NotePaperTheme noteId={noteId} isOpaque isFullScreen>
       <Paper>
         <EditorHeader noteId={noteId} />
         <NotSavedMark noteId={noteId} />

@@ -38,7 +38,9 @@ export const Layout = types.model('Layout').views(self => ({
     const {device, dialogs, navigation, windows} = getRoot(self);
     const isActivityBusy =
       device.isActivityVisible &&
-      (!navigation.isOnManager || dialogs.surfaceId === ACTIVITY_SURFACE_ID);
+      (!navigation.isOnManager ||
+        navigation.isSearching ||
+        dialogs.surfaceId === ACTIVITY_SURFACE_ID);
     return (
       device.canDrawOverlays &&
       !windows.areAllHidden &&

@@ -8,6 +8,8 @@ export const Navigation = types
     routeName: null,
     // {editorNoteId}: return to the Manager, then open that note unless it is null.
     request: null,
+    // Notes would cover the results. Opening a note ends this but keeps the query.
+    isSearching: false,
   }))
   .views(self => ({
     get isOnManager() {
@@ -19,11 +21,17 @@ export const Navigation = types
       self.routeName = routeName;
     },
 
+    setSearching(isSearching) {
+      self.isSearching = isSearching;
+    },
+
     showManager() {
+      self.isSearching = false;
       self.request = self.isOnManager ? null : {editorNoteId: null};
     },
 
     showEditor(noteId) {
+      self.isSearching = false;
       self.request = {editorNoteId: noteId};
     },
 

@@ -7,7 +7,8 @@ import {
   isDarkColor,
 } from '../utils/color';
 
-const LINE_HEIGHT_RATIO = 1.6;
+// The full-screen editor has room for rows that are easier to tap.
+const LINE_HEIGHT_RATIOS = {window: 1.6, fullScreen: 2.1};
 const MIN_LINE_HEIGHT = 24;
 const TEXT_SHADOW_MIN_TRANSPARENCY = 40;
 
@@ -25,8 +26,14 @@ export const getPaperColors = memoize(paperColor => {
 });
 
 /** What styled components read as `theme.paper`. */
-export function createPaperTheme({paperColor, transparency, ...typography}) {
+export function createPaperTheme({
+  paperColor,
+  transparency,
+  isFullScreen,
+  ...typography
+}) {
   const colors = getPaperColors(paperColor);
+  const ratio = LINE_HEIGHT_RATIOS[isFullScreen ? 'fullScreen' : 'window'];
   return {
     ...typography,
     colors,
@@ -35,7 +42,7 @@ export function createPaperTheme({paperColor, transparency, ...typography}) {
     hasTextShadow: transparency >= TEXT_SHADOW_MIN_TRANSPARENCY,
     // An integer, or the editor's text drifts away from its check marks.
     lineHeight: Math.max(
-      Math.round(typography.fontSize * LINE_HEIGHT_RATIO),
+      Math.round(typography.fontSize * ratio),
       MIN_LINE_HEIGHT,
     ),
   };

@@ -19,7 +19,7 @@ const IconTile = styled.View`
 `;
 
 const Description = styled.View`
-  flex: 1 1 120px;
+  flex: 1 1 148px;
   padding: ${spacing.xs}px 0;
 `;
 

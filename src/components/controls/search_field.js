@@ -1,10 +1,12 @@
 import {observer} from 'mobx-react-lite';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
 import {getColor} from '../../theme/selectors';
 import {sizes, spacing} from '../../theme/tokens';
 import {useStore} from '../context';
 import {MagnifyingGlassIcon, XMarkIcon} from '../icons';
+import {useBackHandler} from '../use_back_handler';
 import {IconButton} from './icon_button';
 import {PlainInput} from './text_field';
 
@@ -26,7 +28,21 @@ const Input = styled(PlainInput)`
 export const SearchField = observer(function SearchField() {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {noteList} = useStore();
+  const {navigation, noteList} = useStore();
+
+  const changeQuery = useCallback(
+    query => {
+      noteList.setQuery(query);
+      navigation.setSearching(query !== '');
+    },
+    [navigation, noteList],
+  );
+  const clearQuery = useCallback(() => changeQuery(''), [changeQuery]);
+
+  useBackHandler(navigation.isOnManager && noteList.query !== '', clearQuery);
+  // A query must not outlive its field, which goes with the last note or the Activity.
+  useEffect(() => clearQuery, [clearQuery]);
+
   return (
     <Container>
       <MagnifyingGlassIcon size={20} color={colors.textMuted} />
@@ -35,7 +51,7 @@ export const SearchField = observer(function SearchField() {
         aria-label={t('manager.search')}
         placeholder={t('manager.search')}
         value={noteList.query}
-        onChangeText={noteList.setQuery}
+        onChangeText={changeQuery}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -45,7 +61,7 @@ export const SearchField = observer(function SearchField() {
           Icon={XMarkIcon}
           label={t('manager.clearSearch')}
           color={colors.textMuted}
-          onPress={() => noteList.setQuery('')}
+          onPress={clearQuery}
         />
       )}
     </Container>

@@ -8,6 +8,7 @@ import {useStore} from '../context';
 export const PaperTheme = observer(function PaperTheme({
   noteStyle,
   isOpaque = false,
+  isFullScreen = false,
   children,
 }) {
   const {paperColor, fontId, fontSize, bold, italic} = noteStyle;
@@ -18,13 +19,22 @@ export const PaperTheme = observer(function PaperTheme({
       paper: createPaperTheme({
         paperColor,
         transparency,
+        isFullScreen,
         fontFamily,
         fontSize,
         bold,
         italic,
       }),
     }),
-    [paperColor, transparency, fontFamily, fontSize, bold, italic],
+    [
+      paperColor,
+      transparency,
+      isFullScreen,
+      fontFamily,
+      fontSize,
+      bold,
+      italic,
+    ],
   );
   return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 });
