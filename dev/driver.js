@@ -7,6 +7,9 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const VIEWPORT = {width: 1800, height: 1360};
 const DEFAULT_TIMEOUT_MS = 10000;
 const DRAG_STEP_COUNT = 8;
+const STABLE_FRAME_COUNT = 6;
+const TRANSPARENT_PAGE_STYLE =
+  'body:has(.phone) {background: none} .phone {box-shadow: none !important}';
 
 function findChromium() {
   const executablePath =
@@ -52,6 +55,26 @@ function collectProblems(page, url) {
   return problems;
 }
 
+/** Runs in the phone. Resolves after `frameCount` frames without a DOM change. */
+function waitForStableFrames(body, frameCount) {
+  return new Promise(resolve => {
+    let remainingCount = frameCount;
+    const observer = new MutationObserver(() => {
+      remainingCount = frameCount;
+    });
+    observer.observe(body, {attributes: true, childList: true, subtree: true});
+    requestAnimationFrame(function countFrame() {
+      remainingCount -= 1;
+      if (remainingCount > 0) {
+        requestAnimationFrame(countFrame);
+      } else {
+        observer.disconnect();
+        resolve(document.fonts.ready.then(() => {}));
+      }
+    });
+  });
+}
+
 /**
  * Opens the preview at `url` with empty storage. `contextOptions` go to
  * Playwright's newContext, for example `{deviceScaleFactor: 2}`.
@@ -77,7 +100,21 @@ async function openPreview(browser, url, contextOptions = {}) {
   }
 
   function waitUntilIdle() {
-    return page.locator('main[aria-busy=false]').waitFor();
+    return page.waitForFunction(() =>
+      document.querySelector('main[aria-busy=false]'),
+    );
+  }
+
+  /**
+   * Launches the app on a new device, faster than a new preview would. `notes`
+   * is as in samples/sample_notes.js, or null for a fresh install.
+   * `deviceState` overrides INITIAL_STATE in device/device.js.
+   */
+  function reset({notes = null, deviceState = {}} = {}) {
+    return page.evaluate(setup => window.resetDevice(setup), {
+      notes,
+      deviceState,
+    });
   }
 
   async function clickButton(container, name) {
@@ -138,8 +175,15 @@ async function openPreview(browser, url, contextOptions = {}) {
     dragBy,
     getFrame,
     chooseFile,
+    waitUntilStable: () =>
+      phone.locator('body').evaluate(waitForStableFrames, STABLE_FRAME_COUNT),
     takeScreenshot: filePath =>
-      page.locator('.phone').screenshot({path: filePath}),
+      page.locator('.phone').screenshot({
+        path: filePath,
+        omitBackground: true,
+        style: TRANSPARENT_PAGE_STYLE,
+      }),
+    reset,
     reload: loadPage,
     close: () => context.close(),
   };

@@ -13,16 +13,19 @@ const CONTENT_TYPES = {
 
 /**
  * Serves the preview on `port` (0 selects a free one) and resolves
- * `{url, close}`. Each request for the page rebuilds the bundles.
+ * `{url, close}`. Each request for the page rebuilds the bundles; without
+ * `shouldRebuild`, only the first does.
  */
-async function startServer(port = 0) {
+async function startServer(port = 0, {shouldRebuild = true} = {}) {
   const bundler = await createBundler();
   let files = new Map();
 
   async function handleRequest(request, response) {
     let [urlPath] = request.url.split('?');
     if (urlPath === '/') {
-      files = await bundler.buildFiles();
+      if (shouldRebuild || files.size === 0) {
+        files = await bundler.buildFiles();
+      }
       urlPath = '/page.html';
     }
     if (!files.has(urlPath)) {

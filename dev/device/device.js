@@ -30,11 +30,18 @@ export const PROCESS_STATE = {
 };
 
 const SYSTEM_STATE = {
-  processId: 0,
   foregroundApp: 'home',
   isShadeOpen: false,
   clipboardText: '',
   storageMode: 'working',
+  isNoteRenderFailing: false,
+  isPickedFileUnreadable: false,
+};
+
+export const INITIAL_STATE = {
+  ...PERSISTENT_STATE,
+  ...PROCESS_STATE,
+  ...SYSTEM_STATE,
 };
 
 /**
@@ -44,10 +51,9 @@ const SYSTEM_STATE = {
 export function createDevice() {
   const listeners = new Set();
   let state = {
-    ...PERSISTENT_STATE,
+    ...INITIAL_STATE,
     ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
-    ...PROCESS_STATE,
-    ...SYSTEM_STATE,
+    processId: 0,
   };
 
   function emit(eventName, payload) {

@@ -4,6 +4,7 @@ import {
   corruptNote,
   loadManyNotes,
   loadSampleNotes,
+  raiseSchemaVersion,
 } from '../samples/load';
 
 function toggleState(device, key) {
@@ -40,6 +41,7 @@ export const ACTION_GROUPS = [
       {label: 'Load sample notes', run: loadSampleNotes},
       {label: 'Load 300 notes', run: loadManyNotes},
       {label: 'Corrupt a note', run: corruptNote},
+      {label: 'Raise schema version', run: raiseSchemaVersion},
       {label: 'Clear data', run: clearData},
     ],
   },
@@ -76,6 +78,16 @@ export const SETTINGS = [
     options: PERMISSION_OPTIONS,
   },
   {
+    label: 'Note rendering',
+    key: 'isNoteRenderFailing',
+    options: {Working: false, Fails: true},
+  },
+  {
+    label: 'Picked files',
+    key: 'isPickedFileUnreadable',
+    options: {Readable: false, Unreadable: true},
+  },
+  {
     label: 'Storage',
     key: 'storageMode',
     options: {
@@ -83,6 +95,7 @@ export const SETTINGS = [
       'Reads fail': 'readsFail',
       'Reads block': 'readsBlock',
       'Writes fail': 'writesFail',
+      'Writes block': 'writesBlock',
     },
   },
 ];

@@ -114,6 +114,7 @@ textarea {
 }
 
 .setting {
+  gap: 12px;
   margin-top: 8px;
 
   div {

@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {openApp} from '../device/actions';
 import {createDevice} from '../device/device';
 import {useDeviceState} from '../device/use_device_state';
+import {resetDevice} from '../samples/load';
 import {ControlPanel} from './control_panel';
 import {PhoneFrame} from './phone_frame';
 import './page.css';
@@ -30,6 +31,8 @@ function Page({device}) {
 
 // The phone's iframe connects through this global.
 window.device = createDevice();
+// The driver's `reset` calls this global.
+window.resetDevice = setup => resetDevice(window.device, setup);
 openApp(window.device, 'perch');
 createRoot(document.getElementById('root')).render(
   <Page device={window.device} />,

@@ -4,7 +4,7 @@ const MINUTES_PER_DAY = 24 * 60;
  * Newest first. `en` and `de` hold the title, then the lines. `crossedOut`
  * holds line indexes, and `fields` overrides the stored note's defaults.
  */
-export const SAMPLE_NOTES = [
+const SAMPLE_NOTES = [
   {
     id: 'shopping',
     ageMinutes: 3,
@@ -87,7 +87,7 @@ export const SAMPLE_NOTES = [
 ];
 
 /** The sample notes, then numbered and closed copies up to `noteCount`. */
-export function createSampleNotes(noteCount) {
+function createSampleNotes(noteCount) {
   return Array.from({length: noteCount}, (_, index) => {
     const sample = SAMPLE_NOTES[index % SAMPLE_NOTES.length];
     if (index < SAMPLE_NOTES.length) {
@@ -107,3 +107,6 @@ export function createSampleNotes(noteCount) {
     };
   });
 }
+
+// CommonJS, because the screenshot script loads this file in Node.
+module.exports = {SAMPLE_NOTES, createSampleNotes};

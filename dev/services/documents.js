@@ -35,6 +35,10 @@ export function createDocuments(device) {
       await showSheet({title: 'Choose a file', buttonLabel: 'Cancel'});
       input.remove();
       const [file] = input.files;
+      if (file && device.getState().isPickedFileUnreadable) {
+        const message = 'Simulated failure: isPickedFileUnreadable is true';
+        throw Object.assign(new Error(message), {code: 'unreadable'});
+      }
       return file ? copyToCache(file, maxBytes) : null;
     },
     async saveFile(sourcePath, fileName, mimeType) {

@@ -1,5 +1,6 @@
 import {useEffect, useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
+import {useDeviceState} from '../device/use_device_state';
 
 /** Renders only the anchor. The phone's PopupMenu draws the device's `menu`. */
 export function createMenu(device) {
@@ -41,6 +42,10 @@ export function createMenu(device) {
       },
     }));
 
+    // Every note renders a Menu, so this reaches the error boundary of its surface.
+    if (useDeviceState(device).isNoteRenderFailing) {
+      throw new Error('Simulated failure: isNoteRenderFailing is true');
+    }
     return (
       <View ref={anchorRef} style={style}>
         {children}

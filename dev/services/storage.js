@@ -13,6 +13,11 @@ export function createStorage(device) {
     throwInMode('readsFail');
   }
 
+  async function waitUntilWritable() {
+    await waitUntil(device, state => state.storageMode !== 'writesBlock');
+    throwInMode('writesFail');
+  }
+
   return {
     async getAllKeys() {
       await waitUntilReadable();
@@ -24,11 +29,11 @@ export function createStorage(device) {
       return keys.map((key, index) => [key, values[index] ?? null]);
     },
     async multiSet(entries) {
-      throwInMode('writesFail');
+      await waitUntilWritable();
       await storageTable.setEntries(entries);
     },
     async multiRemove(keys) {
-      throwInMode('writesFail');
+      await waitUntilWritable();
       await storageTable.deleteKeys(keys);
     },
   };
