@@ -1,4 +1,3 @@
-import {when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 
 function hasSharedContent(command) {
@@ -10,6 +9,8 @@ export const CommandQueue = types
   .model('CommandQueue', {pendingRunCount: 0})
   .actions(self => {
     const {overlay} = getEnv(self);
+    // After a failed hydration, commands stay here until a Retry succeeds.
+    const dequeuedCommands = [];
     let previousRun = Promise.resolve();
 
     function runCommand(command) {
@@ -28,16 +29,17 @@ export const CommandQueue = types
 
     async function dequeueAndRunCommands() {
       const store = getRoot(self);
-      await when(() => store.status !== 'loading');
+      if (store.status === 'loading') {
+        return;
+      }
       const commands = await overlay.dequeueCommands();
+      dequeuedCommands.push(...commands);
       const needsActivity = !store.isReady || !store.device.canDrawOverlays;
       if (commands.length > 0 && needsActivity) {
         await overlay.openApp();
       }
-      // After a failed hydration, the commands wait for a successful Retry.
-      await when(() => store.isReady);
-      for (const command of commands) {
-        await runCommand(command);
+      while (store.isReady && dequeuedCommands.length > 0) {
+        await runCommand(dequeuedCommands.shift());
       }
     }
 

@@ -2,6 +2,7 @@ import {flow, getEnv, types} from 'mobx-state-tree';
 import {createI18n} from '../i18n';
 import {createAutosave} from '../storage/autosave';
 import {createRepository} from '../storage/repository';
+import {ACTIVITY_SURFACE_ID, DIALOG_WINDOW_ID} from '../utils/surface_ids';
 import {Backup} from './Backup';
 import {Clipboard} from './Clipboard';
 import {CommandQueue} from './CommandQueue';
@@ -77,7 +78,19 @@ const Root = types
 
     reportSaveFailure(noteIds) {
       self.notes.setUnsavedIds(noteIds);
-      self.toasts.showToast('toast.saveFailed');
+      const hasVisibleSurface =
+        self.device.isActivityVisible ||
+        self.layout.activeSurfaceId !== ACTIVITY_SURFACE_ID;
+      if (hasVisibleSurface) {
+        self.toasts.showToast('toast.saveFailed');
+      } else {
+        self.dialogs.showMessage(
+          'note.status.notSaved',
+          'toast.saveFailed',
+          {},
+          DIALOG_WINDOW_ID,
+        );
+      }
     },
   }));
 

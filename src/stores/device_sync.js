@@ -97,12 +97,15 @@ function syncWindows(store) {
 
 function syncService(store) {
   const {autosave, overlay} = getEnv(store);
-  const {commandQueue, device, layout, settings, windows} = store;
+  const {commandQueue, device, layout, notes, settings, windows} = store;
 
   function getRequiredCall() {
+    // The service also keeps alive a process that holds the only copy of an edit.
     const isNeeded =
       device.canDrawOverlays &&
-      (settings.showNotification || layout.descriptors.length > 0);
+      (settings.showNotification ||
+        layout.descriptors.length > 0 ||
+        notes.unsavedIds.size > 0);
     if (
       commandQueue.pendingRunCount > 0 ||
       isNeeded === device.isServiceRunning
@@ -136,7 +139,10 @@ export function connectDevice(store) {
   listenToDevice(store);
   endOffScreenInteractions(store);
   autorun(() => getEnv(store).i18n.changeLanguage(store.localization.language));
-  store.commandQueue.runQueuedCommands();
+  reaction(
+    () => store.status,
+    () => store.commandQueue.runQueuedCommands(),
+  );
   when(
     () => store.isReady,
     () => {
