@@ -6,6 +6,8 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 // Large enough to show the tablet unscaled in both orientations.
 const VIEWPORT = {width: 1800, height: 1360};
 const DEFAULT_TIMEOUT_MS = 10000;
+// The first request for the page waits for the bundler.
+const NAVIGATION_TIMEOUT_MS = 50000;
 const DRAG_STEP_COUNT = 8;
 const STABLE_FRAME_COUNT = 6;
 const TRANSPARENT_PAGE_STYLE =
@@ -33,6 +35,8 @@ function launchBrowser() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      // Unhinted glyph widths are the same on every machine, and as on Android.
+      '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   });
@@ -85,6 +89,7 @@ async function openPreview(browser, url, contextOptions = {}) {
     ...contextOptions,
   });
   context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   const page = await context.newPage();
   const problems = collectProblems(page, url);
   const phoneElement = page.getByTitle('Phone', {exact: true});
@@ -111,7 +116,7 @@ async function openPreview(browser, url, contextOptions = {}) {
    * `deviceState` overrides INITIAL_STATE in device/device.js.
    */
   function reset({notes = null, deviceState = {}} = {}) {
-    return page.evaluate(setup => window.resetDevice(setup), {
+    return page.evaluate(setup => window.automation.resetDevice(setup), {
       notes,
       deviceState,
     });
@@ -183,6 +188,8 @@ async function openPreview(browser, url, contextOptions = {}) {
         omitBackground: true,
         style: TRANSPARENT_PAGE_STYLE,
       }),
+    readStoredValues: () =>
+      page.evaluate(() => window.automation.readStoredValues()),
     reset,
     reload: loadPage,
     close: () => context.close(),

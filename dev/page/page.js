@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {createRoot} from 'react-dom/client';
 import {openApp} from '../device/actions';
+import {storageTable} from '../device/database';
 import {createDevice} from '../device/device';
 import {useDeviceState} from '../device/use_device_state';
 import {resetDevice} from '../samples/load';
@@ -31,8 +32,12 @@ function Page({device}) {
 
 // The phone's iframe connects through this global.
 window.device = createDevice();
-// The driver's `reset` calls this global.
-window.resetDevice = setup => resetDevice(window.device, setup);
+// The driver calls these.
+window.automation = {
+  resetDevice: setup => resetDevice(window.device, setup),
+  readStoredValues: async () =>
+    storageTable.getValues(await storageTable.getKeys()),
+};
 openApp(window.device, 'perch');
 createRoot(document.getElementById('root')).render(
   <Page device={window.device} />,

@@ -1,32 +1,17 @@
 const path = require('node:path');
-const {createInstance} = require('i18next');
-const de = require('../../src/i18n/de.json');
-const en = require('../../src/i18n/en.json');
 const {createAppDriver} = require('../app_driver');
 const {openPreview} = require('../driver');
+const {runSteps} = require('./run_steps');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 // The time in the phone's status bar.
 const SYSTEM_TIME = new Date('2026-05-14T09:41:00');
 
-function createTranslator(locale = 'en') {
-  return createInstance().init({
-    resources: {en: {translation: en}, de: {translation: de}},
-    lng: locale,
-    interpolation: {escapeValue: false},
-  });
-}
-
 async function captureScene(app, variant, scene) {
-  const t = await createTranslator(variant.deviceState.locale);
   await app.page.clock.setSystemTime(SYSTEM_TIME);
-  await app.reset({
-    notes: scene.notes,
-    deviceState: {...variant.deviceState, ...scene.deviceState},
-  });
-  for (const runStep of scene.steps) {
-    await runStep(app, t);
-  }
+  const deviceState = {...variant.deviceState, ...scene.deviceState};
+  await app.reset({notes: scene.notes, deviceState});
+  await runSteps(app, scene.steps, deviceState.locale);
   await app.waitUntilStable();
   await app.takeScreenshot(
     path.join(OUTPUT_DIRECTORY, variant.name, `${scene.name}.png`),

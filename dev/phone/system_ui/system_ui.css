@@ -249,7 +249,8 @@
   }
 
   &.inverted {
-    color: #fff;
+    /* White would vanish on the mid gray of a scrim. */
+    color: #c8c8c8;
     mix-blend-mode: difference;
   }
 
