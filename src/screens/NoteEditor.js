@@ -76,10 +76,10 @@ export const NoteEditor = observer(function NoteEditor({navigation, route}) {
     <NotePaperTheme noteId={noteId} isOpaque isFullScreen>
       <Paper>
         <EditorHeader noteId={noteId} />
-        <NotSavedMark noteId={noteId} />
         <Body $insets={insets}>
           <Column>
             <NoteBody noteId={noteId} />
+            <NotSavedMark noteId={noteId} />
             {!isEditing && <NoteSummary noteId={noteId} />}
           </Column>
         </Body>

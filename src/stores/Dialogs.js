@@ -32,6 +32,8 @@ export const Dialogs = types
 
     /** Shows errors.<operation>.<error.code>, or `other` for an unexpected code. */
     showError(operation, error, originSurfaceId) {
+      // A failed save has shown a toast that the message would repeat.
+      getRoot(self).toasts.hideToast();
       const codeKey = `errors.${operation}.${error.code}`;
       self.showMessage(
         `errors.${operation}.title`,

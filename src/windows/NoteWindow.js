@@ -30,9 +30,9 @@ export const NoteWindow = observer(function NoteWindow({noteId}) {
     <NotePaperTheme noteId={noteId} isOpaque={isEditing}>
       <Paper style={shadows.paper}>
         <TitleBar noteId={noteId} />
-        <NotSavedMark noteId={noteId} />
         <Body>
           <NoteBody noteId={noteId} />
+          <NotSavedMark noteId={noteId} />
         </Body>
         <ResizeHandle noteId={noteId} />
         <Toast bottom={spacing.s} />

@@ -9,6 +9,10 @@ const ChevronRow = styled(Row)`
   padding-right: ${spacing.m}px;
 `;
 
+const Label = styled(BodyText)`
+  flex-shrink: 1;
+`;
+
 const Value = styled.View`
   flex-direction: row;
   flex-shrink: 1;
@@ -25,7 +29,7 @@ export function LinkCell({Icon, label, value, adornment, onPress}) {
       <ChevronRow>
         <Icon size={22} color={colors.textMuted} />
         <WrappingContent>
-          <BodyText>{label}</BodyText>
+          <Label>{label}</Label>
           {value && (
             <Value>
               {adornment}

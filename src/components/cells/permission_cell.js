@@ -20,7 +20,7 @@ const IconTile = styled.View`
 
 const Description = styled.View`
   flex: 1 1 148px;
-  padding: ${spacing.xs}px 0;
+  padding: 6px 0;
 `;
 
 const Status = styled.View`

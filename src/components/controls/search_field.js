@@ -20,7 +20,7 @@ const Container = styled.View`
   background-color: ${getColor('input')};
 `;
 
-const Input = styled(PlainInput)`
+const Input = styled(PlainInput).attrs({maxFontSizeMultiplier: 1.5})`
   flex: 1;
   min-width: 0;
 `;

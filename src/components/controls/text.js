@@ -3,7 +3,7 @@ import {fontSizes} from '../../theme/tokens';
 
 // Each takes an optional $color, the name of a color token.
 function createText(fontSize, lineHeight, fontWeight, defaultColor) {
-  return styled.Text`
+  return styled.Text.attrs({android_hyphenationFrequency: 'normal'})`
     font-size: ${fontSize}px;
     line-height: ${lineHeight}px;
     font-weight: ${fontWeight};

@@ -1,7 +1,10 @@
+import {observer} from 'mobx-react-lite';
+import {PixelRatio} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {getPaperColors} from '../../theme/paper';
 import {PAPER_COLORS} from '../../theme/tokens';
+import {useStore} from '../context';
 
 const PAPER_OUTLINE =
   'M6 0h108a6 6 0 0 1 6 6v88a22 22 0 0 1-22 22H6a6 6 0 0 1-6-6V6a6 6 0 0 1 6-6z';
@@ -47,55 +50,73 @@ function Paper({paperColor, transform}) {
   );
 }
 
-export function NotesIllustration() {
+/** On a low screen or with large text, an illustration would push the content out of view. */
+function useHasRoom(minHeight) {
   return (
-    <Svg width={210} height={156} aria-hidden>
-      <Paper
-        paperColor={PAPER_COLORS.blue}
-        transform="translate(8 42) rotate(-9) scale(0.88)"
-      />
-      <Paper
-        paperColor={PAPER_COLORS.yellow}
-        transform="translate(80 8) rotate(5)"
-      />
-    </Svg>
+    useStore().device.bounds.height / PixelRatio.getFontScale() >= minHeight
   );
 }
 
-export function FloatingIllustration() {
+export const NotesIllustration = observer(function NotesIllustration() {
+  return (
+    useHasRoom(520) && (
+      <Svg width={210} height={156} aria-hidden>
+        <Paper
+          paperColor={PAPER_COLORS.blue}
+          transform="translate(8 42) rotate(-9) scale(0.88)"
+        />
+        <Paper
+          paperColor={PAPER_COLORS.yellow}
+          transform="translate(80 8) rotate(5)"
+        />
+      </Svg>
+    )
+  );
+});
+
+export const FloatingIllustration = observer(function FloatingIllustration() {
   const {colors} = useTheme();
   return (
-    <Svg width={264} height={212} aria-hidden>
-      <Rect
-        x={62}
-        y={2}
-        width={140}
-        height={206}
-        rx={20}
-        fill={colors.surface}
-        stroke={colors.border}
-        strokeWidth={3}
-      />
-      <Rect x={76} y={20} width={112} height={56} rx={8} fill={colors.input} />
-      {PHONE_LINE_YS.map(y => (
+    useHasRoom(660) && (
+      <Svg width={264} height={212} aria-hidden>
         <Rect
-          key={y}
+          x={62}
+          y={2}
+          width={140}
+          height={206}
+          rx={20}
+          fill={colors.surface}
+          stroke={colors.border}
+          strokeWidth={3}
+        />
+        <Rect
           x={76}
-          y={y}
+          y={20}
           width={112}
-          height={7}
-          rx={3.5}
+          height={56}
+          rx={8}
           fill={colors.input}
         />
-      ))}
-      <Paper
-        paperColor={PAPER_COLORS.blue}
-        transform="translate(6 102) rotate(-8) scale(0.78)"
-      />
-      <Paper
-        paperColor={PAPER_COLORS.yellow}
-        transform="translate(146 24) rotate(6) scale(0.96)"
-      />
-    </Svg>
+        {PHONE_LINE_YS.map(y => (
+          <Rect
+            key={y}
+            x={76}
+            y={y}
+            width={112}
+            height={7}
+            rx={3.5}
+            fill={colors.input}
+          />
+        ))}
+        <Paper
+          paperColor={PAPER_COLORS.blue}
+          transform="translate(6 102) rotate(-8) scale(0.78)"
+        />
+        <Paper
+          paperColor={PAPER_COLORS.yellow}
+          transform="translate(146 24) rotate(6) scale(0.96)"
+        />
+      </Svg>
+    )
   );
-}
+});

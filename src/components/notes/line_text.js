@@ -28,7 +28,9 @@ export const LineText = styled.Text.attrs(TEXT_BREAK_PROPS)`
   ${lineTypography}
   ${paperTextShadow}
   color: ${({theme: {paper}, $isMuted}) =>
-    $isMuted ? paper.colors.textMuted : paper.colors.text};
+    $isMuted && !paper.hasTextShadow
+      ? paper.colors.textMuted
+      : paper.colors.text};
   text-align: ${({$isRightToLeft}) => ($isRightToLeft ? 'right' : 'left')};
   text-decoration-line: ${({$isCrossedOut}) =>
     $isCrossedOut ? 'line-through' : 'none'};

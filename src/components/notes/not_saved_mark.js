@@ -2,16 +2,23 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
 import {getColor} from '../../theme/selectors';
-import {spacing} from '../../theme/tokens';
+import {radii, spacing} from '../../theme/tokens';
 import {useStore} from '../context';
 import {LabelText} from '../controls/text';
 import {ExclamationTriangleIcon} from '../icons';
 
-const Strip = styled.View`
+// Above the text, which must not move under a finger when the mark appears.
+const Pill = styled.View`
+  position: absolute;
+  top: ${spacing.xs}px;
+  right: ${spacing.xs}px;
+  max-width: 92%;
+  border-radius: ${radii.card}px;
+  pointer-events: none;
   flex-direction: row;
   align-items: center;
-  gap: 6px;
-  padding: 2px ${spacing.m}px;
+  gap: ${spacing.xs}px;
+  padding: 2px ${spacing.s}px;
   background-color: ${getColor('danger')};
 `;
 
@@ -22,7 +29,7 @@ export const NotSavedMark = observer(function NotSavedMark({noteId}) {
     return null;
   }
   return (
-    <Strip>
+    <Pill>
       <ExclamationTriangleIcon
         size={14}
         strokeWidth={2}
@@ -31,6 +38,6 @@ export const NotSavedMark = observer(function NotSavedMark({noteId}) {
       <LabelText $color="surface" numberOfLines={1}>
         {t('note.status.notSaved')}
       </LabelText>
-    </Strip>
+    </Pill>
   );
 });

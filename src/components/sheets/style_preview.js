@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Svg, {Defs, Path, Pattern, Rect} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
 import {getColor} from '../../theme/selectors';
@@ -7,21 +8,19 @@ import {Gutter} from '../notes/gutter';
 import {LineContent} from '../notes/line_content';
 import {PaperTheme} from '../notes/paper_theme';
 
-// Fixed, so that the sliders stay under the finger while the font size changes.
-const PREVIEW_HEIGHT = 92;
+// Two lines of the largest font size, so that the sheet keeps its height.
+const MIN_PAPER_HEIGHT = 102;
 
 const Frame = styled.View`
   overflow: hidden;
-  height: ${PREVIEW_HEIGHT}px;
   margin: 0 ${sizes.sheetPadding}px;
   border: 0.5px solid ${getColor('outline')};
   border-radius: ${radii.note}px;
 `;
 
 const Paper = styled.View`
-  position: absolute;
-  inset: 0;
   justify-content: center;
+  min-height: ${MIN_PAPER_HEIGHT}px;
   padding-right: ${spacing.m}px;
   background-color: ${({theme}) => theme.paper.bodyFill};
 `;
@@ -33,7 +32,7 @@ const Row = styled.View`
 function Checkerboard() {
   const {colors} = useTheme();
   return (
-    <Svg width="100%" height="100%">
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <Pattern
           id="checks"
