@@ -9,6 +9,7 @@
     <color name="night_text">#E5E7EB</color>
     <color name="night_accent_text">#FFA947</color>
     <color name="accent">#FF8800</color>
+    <color name="resize_fill">#29FF8800</color>
 
     <color name="icon_background">#37404D</color>
     <color name="icon_paper">#FFF176</color>
