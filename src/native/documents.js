@@ -4,31 +4,34 @@ import {overlay} from './overlay';
 const {PerchDocuments} = NativeModules;
 
 /**
- * Share.share resolves when the share sheet opens. The sheet is gone once the
- * Activity regains focus or another app replaces it.
+ * Share.share resolves when the sheet opens. This resolves when it is gone: the
+ * Activity has paused and regained focus, or another app has replaced it.
  */
-function waitUntilShareSheetCloses() {
-  return new Promise(resolve => {
-    const subscriptions = [
-      AppState.addEventListener('focus', finishWaiting),
-      overlay.addListener('deviceStateChanged', ({isActivityVisible}) => {
-        if (!isActivityVisible) {
-          finishWaiting();
-        }
+function shareFromActivity(text) {
+  const subscriptions = [];
+  return new Promise((resolve, reject) => {
+    // A closing popup menu also returns the focus, before the sheet has opened.
+    let hasPaused = false;
+    subscriptions.push(
+      AppState.addEventListener('change', appState => {
+        hasPaused = hasPaused || appState === 'background';
       }),
-    ];
-    function finishWaiting() {
-      subscriptions.forEach(subscription => subscription.remove());
-      resolve();
-    }
-  });
+      AppState.addEventListener('focus', () => hasPaused && resolve()),
+      overlay.addListener(
+        'deviceStateChanged',
+        ({isActivityVisible}) => isActivityVisible || resolve(),
+      ),
+    );
+    Share.share({message: text}).catch(reject);
+  }).finally(() =>
+    subscriptions.forEach(subscription => subscription.remove()),
+  );
 }
 
 async function shareText(text) {
   const {isActivityVisible} = await overlay.getDeviceState();
   if (isActivityVisible) {
-    await Share.share({message: text});
-    await waitUntilShareSheetCloses();
+    await shareFromActivity(text);
   } else {
     // Share.share rejects without an Activity.
     await PerchDocuments.shareText(text);

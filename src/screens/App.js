@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {KeyboardAvoidingView, StatusBar} from 'react-native';
+import {StatusBar} from 'react-native';
 import {
   SafeAreaProvider,
   useSafeAreaInsets,
@@ -8,6 +8,7 @@ import styled, {useTheme} from 'styled-components/native';
 import {useStore, useSurfaceId} from '../components/context';
 import {DialogHost} from '../components/dialog_host';
 import {Toast} from '../components/toast';
+import {useKeyboardInset} from '../components/use_keyboard_inset';
 import {Startup} from './Startup';
 import {MainStack} from './stacks/MainStack';
 
@@ -15,8 +16,9 @@ import {MainStack} from './stacks/MainStack';
 const TOAST_BOTTOM = 88;
 
 // Edge-to-edge, Android no longer resizes the Activity for the keyboard.
-const KeyboardArea = styled(KeyboardAvoidingView).attrs({behavior: 'padding'})`
+const KeyboardArea = styled.View`
   flex: 1;
+  margin-bottom: ${({$inset}) => $inset}px;
 `;
 
 const Layer = styled.View`
@@ -27,16 +29,17 @@ const AppContent = observer(function AppContent() {
   const {isNight} = useTheme();
   const {dialogs, isReady} = useStore();
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
   const hasDialog = dialogs.surfaceId === useSurfaceId();
   return (
-    <Layer>
+    <KeyboardArea $inset={keyboardInset}>
       <StatusBar barStyle={isNight ? 'light-content' : 'dark-content'} />
       <Layer aria-hidden={hasDialog}>
         {isReady ? <MainStack /> : <Startup />}
       </Layer>
       <DialogHost />
       <Toast bottom={insets.bottom + TOAST_BOTTOM} />
-    </Layer>
+    </KeyboardArea>
   );
 });
 
@@ -44,9 +47,7 @@ const AppContent = observer(function AppContent() {
 export function App() {
   return (
     <SafeAreaProvider>
-      <KeyboardArea>
-        <AppContent />
-      </KeyboardArea>
+      <AppContent />
     </SafeAreaProvider>
   );
 }

@@ -23,7 +23,7 @@ export const Startup = observer(function Startup() {
       <Spinner
         size="large"
         color={colors.accent}
-        aria-label={t('startup.loading')}
+        accessibilityLabel={t('startup.loading')}
       />
     );
   }

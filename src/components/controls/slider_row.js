@@ -47,8 +47,9 @@ export function SliderRow({
       <Control>
         <Track
           role="slider"
-          aria-label={label}
-          aria-valuetext={valueText}
+          // A native component ignores aria-* props.
+          accessibilityLabel={label}
+          accessibilityValue={{text: valueText}}
           value={value}
           minimumValue={min}
           maximumValue={max}

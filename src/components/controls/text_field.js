@@ -34,7 +34,7 @@ export function TextField({label, hint, hasError = false, ...props}) {
     <Field>
       <Input {...props} aria-label={label} $hasError={hasError} />
       <CaptionText
-        aria-live={hasError ? 'polite' : 'off'}
+        accessibilityLiveRegion={hasError ? 'polite' : 'none'}
         $color={hasError ? 'danger' : 'textMuted'}>
         {hint}
       </CaptionText>
