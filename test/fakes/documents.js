@@ -15,6 +15,7 @@ export function createFakeDocuments(phone) {
   return {
     /** The answer is {name, bytes}, {errorCode}, or null to cancel. */
     async pickFile(mimeTypes, maxBytes) {
+      phone.pickRequests.push({mimeTypes, maxBytes});
       const file = await waitForAnswer();
       return file && phone.copyToCache(file, maxBytes);
     },

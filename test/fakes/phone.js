@@ -38,6 +38,7 @@ export class FakePhone {
   preferences = null;
   sharedTexts = [];
   savedFiles = [];
+  pickRequests = [];
   openedSystemScreens = [];
   renderingRequestCount = 0;
   processId = 0;

@@ -17,7 +17,11 @@ const SHEET_LAYOUT = {
 const SHEET_MOUNT_DELAY_MS = 300;
 
 beforeEach(() => {
-  jest.useFakeTimers({now: new Date(2027, 0, 10, 9, 41)});
+  jest.useFakeTimers({
+    now: new Date(2027, 0, 10, 9, 41),
+    // Each MobX State Tree flow returns in a microtask, which needs no time to pass.
+    doNotFake: ['queueMicrotask'],
+  });
 });
 
 afterEach(() => {

@@ -1,3 +1,10 @@
+import path from 'node:path';
+import {failOnConsoleOutput} from './console_guard';
+
+if (expect.getState().testPath.includes(path.join('test', 'acceptance'))) {
+  failOnConsoleOutput();
+}
+
 // Jest has no layout engine. These mocks supply sizes; none replaces a service.
 
 jest.mock('react-native-safe-area-context', () => {

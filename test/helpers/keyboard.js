@@ -1,0 +1,70 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
+import {perform} from './app';
+
+const INPUT_LABEL = /^(Note text|Notiztext)$/;
+
+// The native input's selection. It follows the `selection` prop while that is set.
+let selection;
+let renderSpy;
+
+beforeEach(() => {
+  const {render} = TextInput.prototype;
+  renderSpy = jest
+    .spyOn(TextInput.prototype, 'render')
+    .mockImplementation(function () {
+      selection = this.props.selection ?? selection;
+      return render.call(this);
+    });
+});
+
+afterEach(() => renderSpy.mockRestore());
+
+export function getInput() {
+  return screen.getByLabelText(INPUT_LABEL);
+}
+
+export function isEditing(scope = screen) {
+  return scope.queryByLabelText(INPUT_LABEL) !== null;
+}
+
+export function getInputText() {
+  return getInput().props.value;
+}
+
+export function getSelection() {
+  return selection;
+}
+
+export function selectRange(start, end = start) {
+  selection = {start, end};
+  return perform(() =>
+    fireEvent(getInput(), 'selectionChange', {nativeEvent: {selection}}),
+  );
+}
+
+/** Selects the first occurrence of `text`. */
+export function selectText(text) {
+  const start = getInputText().indexOf(text);
+  return selectRange(start, start + text.length);
+}
+
+function replaceRange(start, end, insertedText) {
+  const value = getInputText();
+  const text = value.slice(0, start) + insertedText + value.slice(end);
+  const caretIndex = start + insertedText.length;
+  selection = {start: caretIndex, end: caretIndex};
+  return perform(() =>
+    fireEvent(getInput(), 'change', {nativeEvent: {text, selection}}),
+  );
+}
+
+/** Replaces the selection with `text`, in one change. */
+export function typeText(text) {
+  return replaceRange(selection.start, selection.end, text);
+}
+
+export function pressBackspace() {
+  const {start, end} = selection;
+  return replaceRange(start === end ? start - 1 : start, end, '');
+}
