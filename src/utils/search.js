@@ -1,8 +1,20 @@
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
-// Letters that Unicode normalization does not decompose.
-const BASE_LETTERS = {ß: 'ss', ς: 'σ', ø: 'o', ł: 'l', đ: 'd', ı: 'i'};
-const SPECIAL_LETTERS = /[ßςøłđı]/g;
+// Characters that canonical decomposition does not reduce to what users type.
+const REPLACEMENTS = {
+  ß: 'ss',
+  ς: 'σ',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  '’': "'",
+  '\u00A0': ' ',
+};
+const REPLACED_CHARACTERS = new RegExp(
+  `[${Object.keys(REPLACEMENTS).join('')}]`,
+  'g',
+);
 
 /** Removes case and accents. A match is a substring of the normalized text. */
 export function normalizeSearchText(text) {
@@ -10,7 +22,7 @@ export function normalizeSearchText(text) {
     .toLowerCase()
     .normalize('NFD')
     .replace(COMBINING_ACCENTS, '')
-    .replace(SPECIAL_LETTERS, letter => BASE_LETTERS[letter]);
+    .replace(REPLACED_CHARACTERS, character => REPLACEMENTS[character]);
 }
 
 const LEADING_CONTEXT_LENGTH = 12;
