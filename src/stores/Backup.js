@@ -29,9 +29,12 @@ export const Backup = types
       const defaultFontId = fontIds.has(backup.settings.defaultFontId)
         ? backup.settings.defaultFontId
         : INITIAL_FONT_ID;
-      const addedNotes = backup.notes.filter(note => !notes.getNote(note.id));
+      const editTimes = new Map(
+        notes.listNotes().map(note => [note.id, note.updatedAt]),
+      );
+      const addedNotes = backup.notes.filter(note => !editTimes.has(note.id));
       const updatedNotes = backup.notes.filter(
-        note => note.updatedAt > notes.getNote(note.id)?.updatedAt,
+        note => note.updatedAt > editTimes.get(note.id),
       );
 
       updatedNotes.forEach(note => history.clearHistory(note.id));

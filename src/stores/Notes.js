@@ -1,6 +1,7 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {createLaterTimestamp} from '../utils/dates';
 import {createNoteRecord} from '../utils/notes';
+import {createRecordMap} from './record_map';
 
 function compareByRecency(a, b) {
   if (a.updatedAt === b.updatedAt) {
@@ -20,8 +21,9 @@ function listWindowStates(notes) {
 
 /** The note records. They are immutable: an action replaces one and saves it. */
 export const Notes = types
-  .model('Notes', {records: types.map(types.frozen())})
+  .model('Notes')
   .volatile(() => ({
+    records: createRecordMap(),
     // Two indexes, maintained by the actions. As computed values they would
     // depend on every record, and each keystroke would rebuild them.
     idsByRecency: [],
@@ -35,7 +37,7 @@ export const Notes = types
     },
 
     listNotes() {
-      return self.idsByRecency.map(noteId => self.records.get(noteId));
+      return self.records.getMany(self.idsByRecency);
     },
   }))
   .actions(self => {
