@@ -19,8 +19,13 @@ function getSearchText(note) {
   return searchText;
 }
 
-function prependHeader(header, noteIds) {
-  return noteIds.length > 0 ? [header].concat(noteIds) : [];
+/** A section without notes has no header. */
+function listItems(sections) {
+  return sections.reduce(
+    (items, {header, noteIds}) =>
+      noteIds.length > 0 ? items.concat(header, noteIds) : items,
+    [],
+  );
 }
 
 /** The Manager's sections and search. */
@@ -38,38 +43,51 @@ export const NoteList = types
       {equals: compareShallow},
     );
 
+    // Compared by content, because most keystrokes leave the results as they are.
+    const items = computed(() => listItems(self.matchingSections), {
+      equals: compareShallow,
+    });
+
     return {
       get normalizedQuery() {
         return normalizeSearchText(self.query.trim());
       },
 
-      /** Parallel to notes.idsByRecency, and cached while a search is active. */
-      get searchIndex() {
-        return getRoot(self).notes.listNotes().map(getSearchText);
-      },
-
-      get matchingIds() {
-        const {idsByRecency} = getRoot(self).notes;
-        const query = self.normalizedQuery;
-        if (query === '') {
-          return idsByRecency;
-        }
-        const {searchIndex} = self;
-        return idsByRecency.filter((_, index) =>
-          searchIndex[index].includes(query),
-        );
-      },
-
-      get items() {
+      get sections() {
         const onScreenIdSet = onScreenIds.get();
         const onScreen = [];
         const closed = [];
-        for (const noteId of self.matchingIds) {
+        for (const noteId of getRoot(self).notes.idsByRecency) {
           (onScreenIdSet.has(noteId) ? onScreen : closed).push(noteId);
         }
-        return prependHeader(ON_SCREEN_HEADER, onScreen).concat(
-          prependHeader(CLOSED_HEADER, closed),
-        );
+        return [
+          {header: ON_SCREEN_HEADER, noteIds: onScreen},
+          {header: CLOSED_HEADER, noteIds: closed},
+        ];
+      },
+
+      /** The sections with the text of each note. Cached while a search is active. */
+      get searchIndex() {
+        const {records} = getRoot(self).notes;
+        return self.sections.map(section => ({
+          ...section,
+          texts: records.getMany(section.noteIds).map(getSearchText),
+        }));
+      },
+
+      get matchingSections() {
+        const query = self.normalizedQuery;
+        if (query === '') {
+          return self.sections;
+        }
+        return self.searchIndex.map(({header, noteIds, texts}) => ({
+          header,
+          noteIds: noteIds.filter((_, index) => texts[index].includes(query)),
+        }));
+      },
+
+      get items() {
+        return items.get();
       },
     };
   })

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CLOSED_HEADER, ON_SCREEN_HEADER} from '../../stores/NoteList';
@@ -52,6 +52,14 @@ export const NoteList = observer(function NoteList({header}) {
   const {items, normalizedQuery} = useStore().noteList;
   const insets = useSafeAreaInsets();
   const listRef = useRef(null);
+  // With stable props, FlashList skips a query that leaves `items` unchanged.
+  const contentStyle = useMemo(
+    () => ({
+      paddingHorizontal: spacing.l,
+      paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE,
+    }),
+    [insets.bottom],
+  );
 
   useEffect(() => {
     listRef.current.scrollToOffset({offset: 0, animated: false});
@@ -68,10 +76,7 @@ export const NoteList = observer(function NoteList({header}) {
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        paddingHorizontal: spacing.l,
-        paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE,
-      }}
+      contentContainerStyle={contentStyle}
     />
   );
 });
