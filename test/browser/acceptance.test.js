@@ -30,7 +30,7 @@ const YELLOW = 'rgb(255, 241, 118)';
 const HALF_TRANSPARENT_BLUE = 'rgba(179, 229, 252, 0.5)';
 const SCREEN_WIDTH = 360;
 
-const launchApp = setUpPreview();
+const {launchApp, launchWithNote} = setUpPreview();
 
 /** The id of the window that receives a touch at `x`, `y`. */
 function getWindowIdAt(app, x, y) {
@@ -94,10 +94,7 @@ test('check 3: two notes edited alternately keep their text, and the last tapped
 });
 
 test('check 4: deleting "eggs" leaves "bread" crossed out and "tea" not', async () => {
-  const app = await launchApp({
-    notes: [createNote('List', ['eggs', 'bread', 'tea'])],
-  });
-  const note = app.getNote('List');
+  const {app, note} = await launchWithNote(['eggs', 'bread', 'tea']);
   await tapCheckbox(note, 'bread');
 
   await editLine(app, note, 'eggs');
@@ -112,8 +109,7 @@ test('check 4: deleting "eggs" leaves "bread" crossed out and "tea" not', async 
 
 test('check 5: a minimized note returns from its bubble with the same position and size', async () => {
   const frame = {x: 37, y: 251, width: 263, height: 171};
-  const app = await launchApp({notes: [createNote('List', ['eggs'], frame)]});
-  const note = app.getNote('List');
+  const {app, note} = await launchWithNote(['eggs'], frame);
 
   await app.tapButton('Minimize', note);
   await expectHidden(note);
@@ -124,8 +120,7 @@ test('check 5: a minimized note returns from its bubble with the same position a
 });
 
 test('check 6: a note dragged off screen stops with 48 dp of its title bar visible', async () => {
-  const app = await launchApp({notes: [createNote('List', ['eggs'])]});
-  const note = app.getNote('List');
+  const {app, note} = await launchWithNote(['eggs']);
 
   await app.dragBy(note.getByRole('heading'), 300, 0);
   await app.waitUntilStable();
@@ -135,8 +130,7 @@ test('check 6: a note dragged off screen stops with 48 dp of its title bar visib
 });
 
 test('check 7: Cancel keeps a note, and Delete removes it from the Manager', async () => {
-  const app = await launchApp({notes: [createNote('List', ['eggs'])]});
-  const note = app.getNote('List');
+  const {app, note} = await launchWithNote(['eggs']);
   const dialog = app.phone.getByRole('dialog', {name: 'Delete this note?'});
 
   await selectNoteMenuItem(app, note, 'Delete');
@@ -239,7 +233,7 @@ test('check 10: a note renders in an added .ttf, and in the default font once th
 });
 
 test('check 11: with start at boot, a reboot brings back the notification and the open note', async () => {
-  const app = await launchApp({notes: [createNote('List', ['eggs'])]});
+  const {app} = await launchWithNote(['eggs']);
   await app.tapButton('Settings');
   await app.phone
     .getByRole('switch', {name: 'Start when phone starts'})
@@ -255,9 +249,7 @@ test('check 11: with start at boot, a reboot brings back the notification and th
 });
 
 test('check 12: with all notes minimized, "New note" in the notification floats a note', async () => {
-  const app = await launchApp({
-    notes: [createNote('List', ['eggs'], {state: 'minimized'})],
-  });
+  const {app} = await launchWithNote(['eggs'], {state: 'minimized'});
   await app.pressControl('Sample app');
 
   await app.tapNotificationAction('New note');
@@ -268,7 +260,7 @@ test('check 12: with all notes minimized, "New note" in the notification floats 
 });
 
 test('check 12: switching to German translates the screens, the windows and the notification', async () => {
-  const app = await launchApp({notes: [createNote('List', ['eggs'])]});
+  const {app} = await launchWithNote(['eggs']);
   await app.tapButton('Settings');
 
   await app.phone.getByRole('radio', {name: 'Deutsch'}).click();

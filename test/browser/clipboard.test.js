@@ -1,5 +1,4 @@
 const {
-  createNote,
   editLine,
   expectInputText,
   expectLines,
@@ -11,15 +10,7 @@ const {expectVisible} = require('./helpers/wait');
 
 const MAX_BODY_LENGTH = 20000;
 
-const launchApp = setUpPreview();
-
-async function launchWithNote(lines, clipboardText = '') {
-  const app = await launchApp({
-    notes: [createNote('List', lines)],
-    deviceState: {clipboardText},
-  });
-  return {app, note: app.getNote('List')};
-}
+const {launchWithNote} = setUpPreview();
 
 async function selectLine(app, note, text) {
   await editLine(app, note, text);
@@ -72,7 +63,8 @@ test('a long press copies exactly that line', async () => {
 
 test('a paste beyond the capacity is truncated with "Note is full"', async () => {
   const filler = 'tea '.repeat(MAX_BODY_LENGTH).slice(0, MAX_BODY_LENGTH - 8);
-  const {app, note} = await launchWithNote(['eggs', filler], '123456');
+  const {app, note} = await launchWithNote(['eggs', filler]);
+  await app.copyText('123456');
   await editLine(app, note, 'eggs');
 
   await selectNoteMenuItem(app, note, 'Paste');

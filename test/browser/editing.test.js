@@ -1,5 +1,4 @@
 const {
-  createNote,
   editLine,
   expectInputText,
   expectLines,
@@ -20,12 +19,7 @@ const GUTTER_WIDTH = 40;
 const TALL_FRAME = {y: 40, height: 330};
 const WRAPPING_LINE = 'two ripe lemons with their leaves still on';
 
-const launchApp = setUpPreview();
-
-async function launchWithNote(lines, fields) {
-  const app = await launchApp({notes: [createNote('List', lines, fields)]});
-  return {app, note: app.getNote('List')};
-}
+const {launchApp, launchWithNote} = setUpPreview();
 
 /** A PNG of the text, without the title bar, the gutter and the paper's edge. */
 async function captureText(app, note) {
@@ -169,6 +163,9 @@ describe('layout of view mode and edit mode', () => {
     await editLine(app, note, 'tea');
 
     expect(await captureText(app, note)).toBe(viewModeImage);
+    // The captured area does contain the text.
+    await app.page.keyboard.type('s');
+    expect(await captureText(app, note)).not.toBe(viewModeImage);
   });
 
   test('check marks stay beside their lines while a line above them wraps', async () => {

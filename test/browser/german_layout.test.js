@@ -5,10 +5,23 @@ const {listClippedTexts} = require('./helpers/clipped_text');
 const {createNote} = require('./helpers/notes');
 const {setUpPreview} = require('./helpers/preview');
 
+const SCENE_NAMES = [
+  'first_run',
+  'manager',
+  'manager_empty_no_permission',
+  'manager_row_actions',
+  'custom_color',
+  'title_dialog',
+  'delete_dialog',
+  'editor',
+  'settings',
+  'fonts',
+  'permissions',
+];
 // The user's own text may be ellipsized.
 const NOTE_TEXTS = SAMPLE_NOTES.flatMap(note => note.de);
 
-const launchApp = setUpPreview();
+const {launchApp} = setUpPreview();
 
 async function listClippedLabels(app) {
   await app.waitUntilStable();
@@ -25,9 +38,10 @@ test('listClippedTexts reports an ellipsized title', async () => {
   expect(await listClippedTexts(app)).toEqual([title]);
 });
 
-test.each(SCENES.filter(scene => scene.isMain))(
-  'no German label is cut off at 360 or 320 dp in $name',
-  async scene => {
+test.each(SCENE_NAMES)(
+  'no German label is cut off at 360 or 320 dp in the scene %s',
+  async sceneName => {
+    const scene = SCENES.find(({name}) => name === sceneName);
     const app = await launchApp({
       notes: scene.notes,
       deviceState: {...scene.deviceState, locale: 'de-DE'},

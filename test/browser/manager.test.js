@@ -10,7 +10,7 @@ const {expectHidden, expectVisible} = require('./helpers/wait');
 
 const CLOSED = {state: 'closed'};
 
-const launchApp = setUpPreview();
+const {launchApp} = setUpPreview();
 
 async function launchAndSearch(query) {
   const app = await launchApp({

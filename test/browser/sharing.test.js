@@ -10,7 +10,7 @@ const {setUpPreview} = require('./helpers/preview');
 const {expectManagerRows} = require('./helpers/screens');
 const {expectHidden, expectVisible} = require('./helpers/wait');
 
-const launchApp = setUpPreview();
+const {launchApp, launchWithNote} = setUpPreview();
 
 async function saveBackup(app) {
   await app.tapButton('Settings');
@@ -34,10 +34,7 @@ test('text shared to the stopped app floats as a note over the source app', asyn
 });
 
 test('Share passes the title and the marked lines, and hides the note meanwhile', async () => {
-  const app = await launchApp({
-    notes: [createNote('List', ['eggs', '[x]bread'])],
-  });
-  const note = app.getNote('List');
+  const {app, note} = await launchWithNote(['eggs', '[x]bread']);
   const shareSheet = app.phone.getByRole('dialog', {name: 'Sharing text'});
 
   await selectNoteMenuItem(app, note, 'Share');

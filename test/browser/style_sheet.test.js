@@ -1,18 +1,12 @@
-const {
-  createNote,
-  getLine,
-  getPaperColor,
-  selectNoteMenuItem,
-} = require('./helpers/notes');
+const {getLine, getPaperColor, selectNoteMenuItem} = require('./helpers/notes');
 const {setUpPreview} = require('./helpers/preview');
 const {dragSlider} = require('./helpers/screens');
 const {expectValue, expectVisible} = require('./helpers/wait');
 
-const launchApp = setUpPreview();
+const {launchWithNote} = setUpPreview();
 
 async function launchWithSheet(menuLabel, fields) {
-  const app = await launchApp({notes: [createNote('List', ['eggs'], fields)]});
-  const note = app.getNote('List');
+  const {app, note} = await launchWithNote(['eggs'], fields);
   await selectNoteMenuItem(app, note, menuLabel);
   return {app, note};
 }

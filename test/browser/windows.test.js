@@ -1,9 +1,4 @@
-const {
-  createNote,
-  editLine,
-  expectPaperFrame,
-  getPaperFrame,
-} = require('./helpers/notes');
+const {editLine, expectPaperFrame, getPaperFrame} = require('./helpers/notes');
 const {setUpPreview} = require('./helpers/preview');
 const {restartApp, waitUntilStored} = require('./helpers/screens');
 const {expectHidden, expectVisible, waitUntil} = require('./helpers/wait');
@@ -12,21 +7,14 @@ const FRAME = {x: 60, y: 200, width: 240, height: 220};
 // The height of the screen in landscape, less the gesture bar.
 const LANDSCAPE_BOUNDS_BOTTOM = 336;
 
-const launchApp = setUpPreview();
-
-async function launchWithNote(fields) {
-  const app = await launchApp({
-    notes: [createNote('List', ['eggs'], {...FRAME, ...fields})],
-  });
-  return {app, note: app.getNote('List')};
-}
+const {launchWithNote} = setUpPreview();
 
 function getResizeHandle(note) {
   return note.getByRole('img', {name: 'Resize note'});
 }
 
 test('a note dragged by its title bar keeps the position after a restart', async () => {
-  const {app, note} = await launchWithNote();
+  const {app, note} = await launchWithNote(['eggs'], FRAME);
 
   await app.dragBy(note.getByRole('heading'), -40, 130);
   await waitUntilStored(app, '"y":330');
@@ -36,7 +24,7 @@ test('a note dragged by its title bar keeps the position after a restart', async
 });
 
 test('a drag that starts on Close moves the note and does not close it', async () => {
-  const {app, note} = await launchWithNote();
+  const {app, note} = await launchWithNote(['eggs'], FRAME);
 
   await app.dragBy(app.getButton('Close', note), 0, 100);
   await app.waitUntilStable();
@@ -45,7 +33,7 @@ test('a drag that starts on Close moves the note and does not close it', async (
 });
 
 test('a note resized by its handle keeps the size after a restart', async () => {
-  const {app, note} = await launchWithNote();
+  const {app, note} = await launchWithNote(['eggs'], FRAME);
 
   await app.dragBy(getResizeHandle(note), 30, 80);
   await waitUntilStored(app, '"height":300');
@@ -55,7 +43,7 @@ test('a note resized by its handle keeps the size after a restart', async () => 
 });
 
 test('resizing stops at 120 × 100 dp, where Minimize and Close leave the title bar', async () => {
-  const {app, note} = await launchWithNote();
+  const {app, note} = await launchWithNote(['eggs'], FRAME);
 
   await app.dragBy(getResizeHandle(note), -200, -200);
 
@@ -65,7 +53,8 @@ test('resizing stops at 120 × 100 dp, where Minimize and Close leave the title 
 });
 
 test('a dragged bubble snaps to the nearest edge and stays minimized', async () => {
-  const {app, note} = await launchWithNote({
+  const {app, note} = await launchWithNote(['eggs'], {
+    ...FRAME,
     state: 'minimized',
     bubbleX: 312,
     bubbleY: 150,
@@ -79,7 +68,7 @@ test('a dragged bubble snaps to the nearest edge and stays minimized', async () 
 });
 
 test('rotation clamps a note, and rotating back restores its position', async () => {
-  const {app, note} = await launchWithNote({y: 500});
+  const {app, note} = await launchWithNote(['eggs'], {...FRAME, y: 500});
 
   await app.pressControl('Rotate');
   await expectPaperFrame(app, note, {
@@ -92,7 +81,8 @@ test('rotation clamps a note, and rotating back restores its position', async ()
 });
 
 test('a bubble stays on its edge after rotation', async () => {
-  const {app} = await launchWithNote({
+  const {app} = await launchWithNote(['eggs'], {
+    ...FRAME,
     state: 'minimized',
     bubbleX: 312,
     bubbleY: 150,
@@ -104,7 +94,7 @@ test('a bubble stays on its edge after rotation', async () => {
 });
 
 test('a note moves above the keyboard while it is edited', async () => {
-  const {app, note} = await launchWithNote({y: 500});
+  const {app, note} = await launchWithNote(['eggs'], {...FRAME, y: 500});
 
   await editLine(app, note, 'eggs');
   const keyboard = await app.getFrame(app.phone.locator('.keyboard'));
@@ -118,7 +108,7 @@ test('a note moves above the keyboard while it is edited', async () => {
 });
 
 test('"Show all" brings back the notes that "Hide all" hid', async () => {
-  const {app, note} = await launchWithNote();
+  const {app, note} = await launchWithNote(['eggs'], FRAME);
 
   await app.tapNotificationAction('Hide all');
   await expectHidden(note);

@@ -1,6 +1,7 @@
 const {createAppDriver} = require('../../../dev/app_driver');
 const {launchBrowser, openPreview} = require('../../../dev/driver');
 const {startServer} = require('../../../dev/server');
+const {createNote} = require('./notes');
 
 // The smallest that shows the phone unscaled in both orientations.
 const VIEWPORT = {width: 1280, height: 900};
@@ -8,8 +9,7 @@ const VIEWPORT = {width: 1280, height: 900};
 /**
  * Opens one preview for the calling test file, and fails each test that causes
  * a console error or warning, an exception or a request to another origin.
- * Returns `launchApp({notes, deviceState})`, which starts the app on a new
- * device and resolves the app driver.
+ * Returns the functions that start the app, each time on a new device.
  */
 function setUpPreview() {
   let server;
@@ -33,12 +33,21 @@ function setUpPreview() {
     await server?.close();
   });
 
-  return async function launchApp(setup) {
+  /** Resolves the app driver. `setup` is `{notes, deviceState}`. */
+  async function launchApp(setup) {
     await app.reset(setup);
     await app.activity.getByRole('heading').first().waitFor();
     await app.waitUntilStable();
     return app;
-  };
+  }
+
+  /** Starts with one note, titled "List". Resolves the app driver and the note's window. */
+  async function launchWithNote(lines, fields) {
+    await launchApp({notes: [createNote('List', lines, fields)]});
+    return {app, note: app.getNote('List')};
+  }
+
+  return {launchApp, launchWithNote};
 }
 
 module.exports = {setUpPreview};
