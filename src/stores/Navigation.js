@@ -27,7 +27,11 @@ export const Navigation = types
 
     showManager() {
       self.isSearching = false;
-      self.request = self.isOnManager ? null : {editorNoteId: null};
+      if (!self.isOnManager || self.request) {
+        self.request = {editorNoteId: null};
+        // Ahead of the navigator, so that the notes are visible at once.
+        self.routeName = self.routeName && 'Manager';
+      }
     },
 
     showEditor(noteId) {

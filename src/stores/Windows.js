@@ -6,7 +6,7 @@ import {
   clampNoteFrame,
   expandFrame,
   findCascadePosition,
-  isPositionOccupied,
+  hidesAnyFrame,
 } from '../utils/geometry';
 import {MAX_OPEN_NOTES} from '../utils/limits';
 import {
@@ -34,7 +34,7 @@ export const Windows = types
       if (note.state !== 'closed') {
         return {};
       }
-      if (note.zOrder > 0 && !isPositionOccupied(note, layout.openNotes)) {
+      if (note.zOrder > 0 && !hidesAnyFrame(note, layout.openNotes)) {
         return {};
       }
       const position = findCascadePosition(layout.openNotes, device.bounds);

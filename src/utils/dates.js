@@ -1,4 +1,6 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
+// A later time has a six-digit year, which the stored format does not allow.
+const MAX_TIME = Date.parse('9999-12-31T23:59:59.999Z');
 
 export function getStartOfDay(date) {
   return new Date(date).setHours(0, 0, 0, 0);
@@ -40,7 +42,7 @@ export function formatRecentDate(timestamp, {today, formats, yesterdayLabel}) {
 /** Later than `previousTimestamp` even after a clock change: a restore compares these. */
 export function createLaterTimestamp(previousTimestamp) {
   const time = Math.max(Date.now(), Date.parse(previousTimestamp) + 1);
-  return new Date(time).toISOString();
+  return new Date(Math.min(time, MAX_TIME)).toISOString();
 }
 
 /** Returns the local date as YYYY-MM-DD. */

@@ -36,6 +36,9 @@ export function assertFontNameAndSize({name, size}) {
   if (!FONT_EXTENSIONS.includes(splitFileName(name).extension)) {
     throw new InputError('wrongExtension', `name ${name} is not .ttf or .otf`);
   }
+  if (size === 0) {
+    throw new InputError('empty', 'size is 0');
+  }
   if (size > MAX_FONT_FILE_BYTES) {
     throw new InputError('tooLarge', `size exceeds ${MAX_FONT_FILE_BYTES}`);
   }

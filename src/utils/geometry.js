@@ -11,7 +11,7 @@ const MIN_VISIBLE_LENGTH = 48;
 const CASCADE_ORIGIN = {x: 24, y: 120};
 const CASCADE_ROW_STEP = {x: 8, y: 44};
 const CASCADE_COLUMN_STEP = 56;
-const SAME_POSITION_DISTANCE = 8;
+const COVER_TOLERANCE = 4;
 
 export function expandFrame({x, y, width, height}, margin) {
   return {
@@ -63,15 +63,22 @@ export function fitAboveKeyboard(frame, {bounds, screenSize, keyboardHeight}) {
   };
 }
 
-export function isPositionOccupied({x, y}, frames) {
-  return frames.some(
-    frame =>
-      Math.abs(frame.x - x) < SAME_POSITION_DISTANCE &&
-      Math.abs(frame.y - y) < SAME_POSITION_DISTANCE,
+function coversTitleBar(frame, otherFrame) {
+  const {x, y, width, height} = expandFrame(frame, COVER_TOLERANCE);
+  return (
+    x <= otherFrame.x &&
+    x + width >= otherFrame.x + otherFrame.width &&
+    y <= otherFrame.y &&
+    y + height >= otherFrame.y + TITLE_BAR_HEIGHT
   );
 }
 
-/** Returns the first position of the cascade at which none of `frames` lies. */
+/** Whether a note at `frame` would leave one of `otherFrames` without a visible title bar. */
+export function hidesAnyFrame(frame, otherFrames) {
+  return otherFrames.some(otherFrame => coversTitleBar(frame, otherFrame));
+}
+
+/** Returns the first position of the cascade at which a new note hides none of `frames`. */
 export function findCascadePosition(frames, bounds) {
   const freeHeight = Math.max(bounds.height - DEFAULT_NOTE_SIZE.height, 0);
   const top = Math.min(CASCADE_ORIGIN.y, Math.floor(freeHeight / 4));
@@ -84,7 +91,13 @@ export function findCascadePosition(frames, bounds) {
       x: bounds.x + left + row * CASCADE_ROW_STEP.x,
       y: bounds.y + top + row * CASCADE_ROW_STEP.y,
     };
-    if (!isPositionOccupied(position, frames)) {
+    const isTaken = frames.some(
+      ({x, y}) => x === position.x && y === position.y,
+    );
+    if (
+      !isTaken &&
+      !hidesAnyFrame({...position, ...DEFAULT_NOTE_SIZE}, frames)
+    ) {
       return position;
     }
   }

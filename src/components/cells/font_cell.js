@@ -7,7 +7,7 @@ import {Row, RowContent} from './row';
 const Container = styled(Row)`
   gap: 0;
   min-height: 66px;
-  padding-right: ${spacing.xs}px;
+  padding-right: ${spacing.s}px;
 `;
 
 const Sample = styled(BodyText)`
@@ -22,7 +22,7 @@ export function FontCell({family, description, children}) {
   return (
     <Container>
       <RowContent>
-        <Sample $family={family} numberOfLines={1} aria-hidden>
+        <Sample $family={family} aria-hidden>
           {t('fonts.sample')}
         </Sample>
         <CaptionText>{description}</CaptionText>

@@ -1,5 +1,6 @@
+import {compareStructural, computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import {Fragment} from 'react';
+import {Fragment, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import styled from 'styled-components/native';
@@ -71,6 +72,14 @@ export const NoteCell = observer(function NoteCell({noteId}) {
   const {t} = useTranslation();
   const {dialogs, localization, noteList, notes, windows} = useStore();
   const note = notes.getNote(noteId);
+  // Most search keystrokes leave a row's preview as it is.
+  const preview = useMemo(
+    () =>
+      computed(() => getPreviewLines(note, noteList.normalizedQuery), {
+        equals: compareStructural,
+      }),
+    [note, noteList],
+  );
   if (!note) {
     return null;
   }
@@ -78,7 +87,7 @@ export const NoteCell = observer(function NoteCell({noteId}) {
   const label = localization.getNoteLabel(note);
   const editTime = localization.formatEditTime(note);
   const progress = countProgress(note.lines);
-  const previewLines = getPreviewLines(note, noteList.normalizedQuery);
+  const previewLines = preview.get();
   const status = notes.unsavedIds.has(noteId) ? 'notSaved' : note.state;
   const badge = BADGES[status];
   const spokenDetails = [

@@ -55,8 +55,8 @@ export function Dialog({title, message, actions, onScrimPress, children}) {
             {message && <BodyText $color="textMuted">{message}</BodyText>}
             {children}
           </Content>
-          <Actions>{actions}</Actions>
         </ScrollView>
+        <Actions>{actions}</Actions>
       </Card>
     </Overlay>
   );

@@ -65,7 +65,10 @@ export const Sheet = observer(function Sheet({title, closeLabel, children}) {
         openAnimationConfig={OPEN_SPRING}
         defaultOverlayOpacity={1}
         overlayColor={colors.scrim}
-        backdropProps={{role: 'button', 'aria-label': t('common.dismiss')}}
+        backdropProps={{
+          accessibilityRole: 'button',
+          'aria-label': t('common.dismiss'),
+        }}
         indicatorStyle={{...INDICATOR_STYLE, backgroundColor: colors.outline}}
         containerStyle={{
           width: Math.min(device.bounds.width, sizes.maxContentWidth),
