@@ -1,7 +1,7 @@
 import {listRowLabels, tapRow} from './manager';
 import {floatNotes, launchWithNotes} from './seed';
 
-export function showFloatingNote(note, options) {
+function showFloatingNote(note, options) {
   return floatNotes([note], options);
 }
 
