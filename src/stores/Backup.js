@@ -84,6 +84,8 @@ export const Backup = types
           self.restoreProgress = 0;
           dialogs.openDialog('restoreProgress', {}, ACTIVITY_SURFACE_ID);
           const backup = yield consumeFile(fileSystem, file, readBackup);
+          // A deletion that is still queued would remove a restored note.
+          yield autosave.flush();
           const counts = mergeBackup(backup);
           if (!(yield autosave.flush(self.setRestoreProgress))) {
             throw new InputError('notSaved', 'restored notes were not saved');
