@@ -50,16 +50,25 @@ function findNoteIds(rawValues) {
  * Reads everything and writes nothing. `version`, `noteIndex`, `settings` and
  * `fonts` are null when missing or unreadable. `unreadableValues` maps each such
  * key that has no copy yet to its raw value, which is empty for a missing key.
+ * It also holds the lines of a skipped note, which `unreadableCount` leaves out.
  */
 export async function readStoredData(storage) {
   const rawValues = await readRawValues(storage);
   const unreadableValues = new Map();
+  let unreadableCount = 0;
 
-  function reportUnreadable(key) {
+  function keepRawValue(key) {
     const rawValue = rawValues.get(key) ?? '';
     const isFreshInstall = rawValues.size === 0;
     if (!isFreshInstall && rawValues.get(getUnreadableKey(key)) !== rawValue) {
       unreadableValues.set(key, rawValue);
+    }
+  }
+
+  function reportUnreadable(key) {
+    keepRawValue(key);
+    if (unreadableValues.has(key)) {
+      unreadableCount += 1;
     }
   }
 
@@ -75,6 +84,8 @@ export async function readStoredData(storage) {
     const note = parseNote(noteId, rawValues.get(getNoteKey(noteId)));
     if (!note) {
       reportUnreadable(getNoteKey(noteId));
+      // Its lines may be the only intact text, and a restore would overwrite them.
+      keepRawValue(getLinesKey(noteId));
       return null;
     }
     const lines = parseLines(note.body, rawValues.get(getLinesKey(noteId)));
@@ -101,5 +112,6 @@ export async function readStoredData(storage) {
     fonts: readValue(FONTS_KEY, fontsSchema),
     notes: Array.from(noteIds, readNote).filter(Boolean),
     unreadableValues,
+    unreadableCount,
   };
 }

@@ -36,7 +36,7 @@ export function createRepository(storage) {
       notes: data.notes,
       settings: data.settings,
       fonts: data.fonts,
-      unreadableCount: unreadableValues.size,
+      unreadableCount: data.unreadableCount,
     };
   }
 
