@@ -93,9 +93,12 @@ export const Notes = types
       /** Changes the title, lines or style, which counts as an edit. */
       editNote(noteId, changes, saveOptions) {
         const note = self.getNote(noteId);
-        const updatedAt = createLaterTimestamp(note.updatedAt);
-        putNote({...note, ...changes, updatedAt});
-        moveToFront(noteId);
+        if (Object.keys(changes).some(name => changes[name] !== note[name])) {
+          const updatedAt = createLaterTimestamp(note.updatedAt);
+          putNote({...note, ...changes, updatedAt});
+          moveToFront(noteId);
+        }
+        // Also without a change: releasing a slider repeats its value to flush it.
         autosave.requestSave(saveOptions);
       },
 
