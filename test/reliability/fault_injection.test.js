@@ -6,7 +6,7 @@ import {USER_ACTIONS, createNote} from './model/user_actions';
 // data that it leaves. For a longer run:
 //   FAULT_POINT_COUNT=10000 npx jest test/reliability/fault_injection
 // FIRST_SEED selects other scenarios, or repeats the one that failed.
-const FAULT_POINT_COUNT = Number(process.env.FAULT_POINT_COUNT ?? 600);
+const FAULT_POINT_COUNT = Number(process.env.FAULT_POINT_COUNT ?? 1000);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const TIMEOUT_MS = 120000 + FAULT_POINT_COUNT * 100;
 
