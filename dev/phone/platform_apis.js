@@ -6,6 +6,10 @@ const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 export function installPlatformApis(device) {
   PixelRatio.getFontScale = () => device.getState().fontScale;
 
+  // react-native-web's TextInput ref is the element, which lacks this method.
+  HTMLTextAreaElement.prototype.setSelection =
+    HTMLTextAreaElement.prototype.setSelectionRange;
+
   // The tab's own state would report `background` while the iframe unloads,
   // and let the app flush during a force stop.
   const getAppState = () =>

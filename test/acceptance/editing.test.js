@@ -40,11 +40,11 @@ import {getDescriptor, hasFocusableWindow} from '../helpers/windows';
 
 /** The invisible text above each check mark of the edit mode's gutter. */
 function listTextsAboveMarks() {
-  const [marksLayer] = findClosest(
+  const content = findClosest(
     getInput().parent,
     host => host.children.length > 1,
-  ).children;
-  const runTexts = marksLayer
+  );
+  const runTexts = content
     .findAll(element => element.type === 'Text')
     .filter(element => getStyle(element).opacity === 0)
     .map(getText);

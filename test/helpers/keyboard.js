@@ -4,21 +4,16 @@ import {perform} from './app';
 
 const INPUT_LABEL = /^(Note text|Notiztext)$/;
 
-// The native input's selection. It follows the `selection` prop while that is set.
+// The native input's selection.
 let selection;
-let renderSpy;
 
 beforeEach(() => {
-  const {render} = TextInput.prototype;
-  renderSpy = jest
-    .spyOn(TextInput.prototype, 'render')
-    .mockImplementation(function () {
-      selection = this.props.selection ?? selection;
-      return render.call(this);
+  jest
+    .spyOn(TextInput.prototype, 'setSelection')
+    .mockImplementation((start, end) => {
+      selection = {start, end};
     });
 });
-
-afterEach(() => renderSpy.mockRestore());
 
 export function getInput() {
   return screen.getByLabelText(INPUT_LABEL);

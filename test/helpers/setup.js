@@ -29,3 +29,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({x: 0, y: 0, width: 360, height: 0}),
   measureItemLayout: () => ({x: 0, y: 0, width: 360, height: 48}),
 }));
+
+// React Native's mock of TextInput lacks this method.
+require('react-native').TextInput.prototype.setSelection = () => {};

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
@@ -49,13 +49,21 @@ export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
   const {colors, paper} = useTheme();
   const {editor} = useStore();
   const {requestedSelection} = editor;
+  const [initialSelection, setInitialSelection] = useState(editor.selection);
+  const inputRef = useRef(null);
   const scrollRef = useRef(null);
   const initialOffsetRef = useRef(scrollOffsetRef.current);
 
-  // A selection that stays controlled makes Android's caret jump while typing.
+  // The selection prop serves the mount only: on Android, a change of it resets
+  // the text and drops its line height.
   useEffect(() => {
     if (requestedSelection) {
+      inputRef.current.setSelection(
+        requestedSelection.start,
+        requestedSelection.end,
+      );
       editor.clearRequestedSelection();
+      setInitialSelection(undefined);
     }
   }, [editor, requestedSelection]);
 
@@ -85,20 +93,22 @@ export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       }}>
       <Content>
-        <GutterMarks lines={lines} />
+        {/* First, so that Android creates it before its selection command runs. */}
         <Input
+          ref={inputRef}
           aria-label={t('note.text')}
           placeholder={t('note.placeholder')}
           placeholderTextColor={paper.colors.textMuted}
           cursorColor={paper.colors.text}
           selectionColor={colors.selection}
           value={joinLines(lines)}
-          selection={requestedSelection ?? undefined}
+          selection={initialSelection}
           onChange={changeText}
           onSelectionChange={event =>
             editor.setSelection(event.nativeEvent.selection)
           }
         />
+        <GutterMarks lines={lines} />
       </Content>
     </ScrollView>
   );
