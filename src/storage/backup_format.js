@@ -10,6 +10,7 @@ import {noteContentEntries, preferenceEntries, versionSchema} from './schema';
 const FORMAT_NAME = 'perch-backup';
 const FORMAT_VERSION = 1;
 const HEADER_LENGTH = 100;
+const MAX_BYTES_PER_UTF16_UNIT = 3;
 
 const linesSchema = v.pipe(
   v.array(
@@ -62,7 +63,10 @@ export function serializeBackup(notes, settings) {
       })),
     })),
   });
-  assertBackupSize(utf8fromString(text).length);
+  // Counting bytes copies the text, so it is skipped where the limit is out of reach.
+  if (text.length * MAX_BYTES_PER_UTF16_UNIT > MAX_BACKUP_FILE_BYTES) {
+    assertBackupSize(utf8fromString(text).length);
+  }
   return text;
 }
 
