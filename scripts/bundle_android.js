@@ -33,23 +33,28 @@ function assertNoDevelopmentModules(sourceMapPath) {
   }
 }
 
-/** Returns the size of the Hermes bytecode in bytes. */
-function buildReleaseBundle() {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, 'index.android.bundle');
-  const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${bundlePath}.hbc`;
-  fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-
+/** Runs Metro with the options of a release build, then `extraOptions`. */
+function runMetro(entryPath, bundlePath, extraOptions) {
+  fs.mkdirSync(path.dirname(bundlePath), {recursive: true});
   runProgram(process.execPath, [
     require.resolve('react-native/cli.js'),
     'bundle',
     '--platform=android',
     '--dev=false',
     '--minify=false',
-    '--entry-file=index.js',
+    `--entry-file=${entryPath}`,
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
+    ...extraOptions,
   ]);
+}
+
+/** Returns the size of the Hermes bytecode in bytes. */
+function buildReleaseBundle() {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, 'index.android.bundle');
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = `${bundlePath}.hbc`;
+
+  runMetro('index.js', bundlePath, [`--sourcemap-output=${sourceMapPath}`]);
   assertNoDevelopmentModules(sourceMapPath);
 
   const compilerDirectory = path.dirname(
@@ -73,4 +78,4 @@ if (require.main === module) {
   console.log(`Release Hermes bytecode: ${buildReleaseBundle()} bytes`);
 }
 
-module.exports = {buildReleaseBundle};
+module.exports = {buildReleaseBundle, runMetro};
