@@ -2,6 +2,7 @@ export const SCHEMA_VERSION_KEY = 'schemaVersion';
 export const NOTE_INDEX_KEY = 'noteIndex';
 export const SETTINGS_KEY = 'settings';
 export const FONTS_KEY = 'fonts';
+export const NOTICE_KEY = 'noticeKeys';
 
 export const NOTE_PREFIX = 'note:';
 export const LINES_PREFIX = 'lines:';

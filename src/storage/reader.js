@@ -6,6 +6,7 @@ import {
   LINES_PREFIX,
   NOTE_INDEX_KEY,
   NOTE_PREFIX,
+  NOTICE_KEY,
   SCHEMA_VERSION_KEY,
   SETTINGS_KEY,
   getLinesKey,
@@ -15,8 +16,8 @@ import {
 import {
   SCHEMA_VERSION,
   fontsSchema,
-  noteIndexSchema,
   settingsSchema,
+  stringListSchema,
   versionSchema,
 } from './schema';
 import {parseLines, parseNote, parseValue} from './serialization';
@@ -50,12 +51,15 @@ function findNoteIds(rawValues) {
  * Reads everything and writes nothing. `version`, `noteIndex`, `settings` and
  * `fonts` are null when missing or unreadable. `unreadableValues` maps each such
  * key that has no copy yet to its raw value, which is empty for a missing key.
- * It also holds the lines of a skipped note, which `unreadableCount` leaves out.
+ * It also holds the lines of a skipped note. `noticeKeys` lists the keys that the
+ * user has yet to be told about.
  */
 export async function readStoredData(storage) {
   const rawValues = await readRawValues(storage);
   const unreadableValues = new Map();
-  let unreadableCount = 0;
+  const noticeKeys = new Set(
+    parseValue(stringListSchema, rawValues.get(NOTICE_KEY)),
+  );
 
   function keepRawValue(key) {
     const rawValue = rawValues.get(key) ?? '';
@@ -68,7 +72,7 @@ export async function readStoredData(storage) {
   function reportUnreadable(key) {
     keepRawValue(key);
     if (unreadableValues.has(key)) {
-      unreadableCount += 1;
+      noticeKeys.add(key);
     }
   }
 
@@ -107,11 +111,12 @@ export async function readStoredData(storage) {
   return {
     version,
     noteIds,
-    noteIndex: readValue(NOTE_INDEX_KEY, noteIndexSchema),
+    noteIndex: readValue(NOTE_INDEX_KEY, stringListSchema),
     settings: readValue(SETTINGS_KEY, settingsSchema),
     fonts: readValue(FONTS_KEY, fontsSchema),
     notes: Array.from(noteIds, readNote).filter(Boolean),
     unreadableValues,
-    unreadableCount,
+    noticeKeys: [...noticeKeys],
+    hasFontsCopy: Boolean(rawValues.get(getUnreadableKey(FONTS_KEY))),
   };
 }

@@ -1,6 +1,7 @@
 import {
   FONTS_KEY,
   NOTE_INDEX_KEY,
+  NOTICE_KEY,
   SCHEMA_VERSION_KEY,
   SETTINGS_KEY,
   getLinesKey,
@@ -19,11 +20,13 @@ export function createRepository(storage) {
   // Initial values for missing or unreadable keys. The next write includes them.
   let replacementValues = {};
   let unreadableValues = new Map();
+  let noticeKeys = [];
 
   async function load() {
     const data = await readStoredData(storage);
     storedNoteIds = data.noteIds;
     unreadableValues = data.unreadableValues;
+    noticeKeys = data.noticeKeys;
     isIndexOutdated =
       data.noteIndex?.length !== storedNoteIds.size ||
       !data.noteIndex.every(noteId => storedNoteIds.has(noteId));
@@ -36,7 +39,9 @@ export function createRepository(storage) {
       notes: data.notes,
       settings: data.settings,
       fonts: data.fonts,
-      unreadableCount: data.unreadableCount,
+      // An unreadable list of fonts may name files that no readable record does.
+      areFontsComplete: data.fonts !== null && !data.hasFontsCopy,
+      unreadableCount: noticeKeys.length,
     };
   }
 
@@ -72,6 +77,10 @@ export function createRepository(storage) {
     const overwrittenKeys = entries
       .map(([key]) => key)
       .filter(key => unreadableValues.has(key));
+    if (overwrittenKeys.length > 0) {
+      // The next load finds nothing unreadable, but must still show the notice.
+      entries.push([NOTICE_KEY, JSON.stringify(noticeKeys)]);
+    }
     await writeEntries(entries, overwrittenKeys);
     addedIds.forEach(noteId => storedNoteIds.add(noteId));
     isIndexOutdated = false;
@@ -88,10 +97,11 @@ export function createRepository(storage) {
     await save([], {}).catch(() => {});
   }
 
-  /** An unreadable value that has a copy is not reported again. */
+  /** Ends the notice: an unreadable value that has a copy is not reported again. */
   async function copyUnreadableValues() {
-    if (unreadableValues.size > 0) {
-      await writeEntries([], [...unreadableValues.keys()]);
+    if (noticeKeys.length > 0) {
+      await writeEntries([[NOTICE_KEY, '[]']], [...unreadableValues.keys()]);
+      noticeKeys = [];
     }
   }
 

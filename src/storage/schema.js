@@ -113,6 +113,6 @@ export const fontsSchema = v.array(
   }),
 );
 
-export const noteIndexSchema = v.array(v.string());
+export const stringListSchema = v.array(v.string());
 
 export const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));

@@ -87,14 +87,14 @@ export const Fonts = types
 
     return {
       /** `records` is null if the stored value is missing or unreadable. */
-      load: flow(function* (records) {
+      load: flow(function* (records, areRecordsComplete) {
         self.customFonts = records ?? [];
         yield Promise.all(
           self.allFonts
             .filter(font => font.fileUri)
             .map(font => fonts.registerFont(font.family, font.fileUri)),
         );
-        if (records) {
+        if (areRecordsComplete) {
           deleteOrphanedFiles().catch(() => {});
         }
       }),

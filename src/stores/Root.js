@@ -61,7 +61,7 @@ const Root = types
         self.device.setState(yield overlay.getDeviceState());
         const data = yield repository.load();
         self.settings.load(data.settings);
-        yield self.fonts.load(data.fonts);
+        yield self.fonts.load(data.fonts, data.areFontsComplete);
         self.notes.load(data.notes);
         self.windows.minimizeExcessNotes();
         self.unreadableCount = data.unreadableCount;
