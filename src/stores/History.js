@@ -1,14 +1,11 @@
 import {observable} from 'mobx';
 import {getRoot, types} from 'mobx-state-tree';
+import {hasSameItems} from '../utils/arrays';
 
 const MAX_STEP_COUNT = 100;
 const MAX_NOTE_COUNT = 20;
 const TYPING_PAUSE_MS = 1000;
 const EMPTY_HISTORY = {undoSteps: [], redoSteps: []};
-
-function hasSameLines(a, b) {
-  return a.length === b.length && a.every((line, index) => line === b[index]);
-}
 
 /**
  * Every change of a note's lines passes through here. A step is the whole array
@@ -73,7 +70,7 @@ export const History = types
     return {
       /** A command: one undo step, saved at once. */
       changeLines(noteId, lines) {
-        if (!hasSameLines(lines, getLines(noteId))) {
+        if (!hasSameItems(lines, getLines(noteId))) {
           pushUndoStep(noteId);
           replaceLines(noteId, lines);
         }

@@ -1,23 +1,11 @@
-import {compareShallow, computed} from 'mobx';
+import {computed} from 'mobx';
 import {getRoot, types} from 'mobx-state-tree';
-import {joinLines} from '../utils/lines';
-import {normalizeSearchText} from '../utils/search';
+import {hasSameItems} from '../utils/arrays';
+import {createSearch, normalizeSearchText} from '../utils/search';
 
 // List items are note ids and these headers, which no id can equal.
 export const ON_SCREEN_HEADER = 'header:onScreen';
 export const CLOSED_HEADER = 'header:closed';
-
-// Keyed by record, so an edit normalizes that note alone.
-const searchTexts = new WeakMap();
-
-function getSearchText(note) {
-  let searchText = searchTexts.get(note);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(`${note.title}\n${joinLines(note.lines)}`);
-    searchTexts.set(note, searchText);
-  }
-  return searchText;
-}
 
 /** A section without notes has no header. */
 function listItems(sections) {
@@ -35,17 +23,15 @@ export const NoteList = types
     // Compared by content, so that moving or raising a window leaves the list alone.
     const onScreenIds = computed(
       () =>
-        new Set(
-          getRoot(self)
-            .notes.windowStates.map(({id}) => id)
-            .sort(),
-        ),
-      {equals: compareShallow},
+        getRoot(self)
+          .notes.windowStates.map(({id}) => id)
+          .sort(),
+      {equals: hasSameItems},
     );
 
     // Compared by content, because most keystrokes leave the results as they are.
     const items = computed(() => listItems(self.matchingSections), {
-      equals: compareShallow,
+      equals: hasSameItems,
     });
 
     return {
@@ -54,7 +40,7 @@ export const NoteList = types
       },
 
       get sections() {
-        const onScreenIdSet = onScreenIds.get();
+        const onScreenIdSet = new Set(onScreenIds.get());
         const onScreen = [];
         const closed = [];
         for (const noteId of getRoot(self).notes.idsByRecency) {
@@ -66,12 +52,12 @@ export const NoteList = types
         ];
       },
 
-      /** The sections with the text of each note. Cached while a search is active. */
-      get searchIndex() {
+      /** Cached while a search is active and no note changes. */
+      get sectionSearches() {
         const {records} = getRoot(self).notes;
-        return self.sections.map(section => ({
-          ...section,
-          texts: records.getMany(section.noteIds).map(getSearchText),
+        return self.sections.map(({header, noteIds}) => ({
+          header,
+          findNoteIds: createSearch(records.getMany(noteIds)),
         }));
       },
 
@@ -80,9 +66,9 @@ export const NoteList = types
         if (query === '') {
           return self.sections;
         }
-        return self.searchIndex.map(({header, noteIds, texts}) => ({
+        return self.sectionSearches.map(({header, findNoteIds}) => ({
           header,
-          noteIds: noteIds.filter((_, index) => texts[index].includes(query)),
+          noteIds: findNoteIds(query),
         }));
       },
 

@@ -48,15 +48,15 @@ function shortenLine(line) {
 }
 
 /** Returns the line that matches a search, else the first lines after the heading. */
-export function getPreviewLines({title, lines}, normalizedQuery) {
+export function getPreviewLines(note, normalizedQuery) {
   const matchingLine =
-    normalizedQuery && findMatchingLine(lines, normalizedQuery);
+    normalizedQuery && findMatchingLine(note, normalizedQuery);
   if (matchingLine) {
     return [shortenLine(matchingLine)];
   }
-  return lines
+  return note.lines
     .slice(0, SCANNED_LINE_COUNT)
     .filter(line => !isBlank(line.text))
-    .slice(title ? 0 : 1, MAX_PREVIEW_LINE_COUNT)
+    .slice(note.title ? 0 : 1, MAX_PREVIEW_LINE_COUNT)
     .map(shortenLine);
 }

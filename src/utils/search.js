@@ -1,3 +1,5 @@
+import {joinLines} from './lines';
+
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
 // Characters that canonical decomposition does not reduce to what users type.
@@ -25,22 +27,54 @@ export function normalizeSearchText(text) {
     .replace(REPLACED_CHARACTERS, character => REPLACEMENTS[character]);
 }
 
+// Keyed by record, so an edit normalizes that note alone.
+const searchEntries = new WeakMap();
+
+function getSearchEntry(note) {
+  if (!searchEntries.has(note)) {
+    const text = normalizeSearchText(`${joinLines(note.lines)}\n${note.title}`);
+    searchEntries.set(note, {id: note.id, text});
+  }
+  return searchEntries.get(note);
+}
+
+/**
+ * Returns a function from a non-empty normalized query to the ids of the matching `notes`.
+ * It keeps the results for the prefixes of the last query: typing narrows the
+ * previous result, and deleting returns to an earlier one.
+ */
+export function createSearch(notes) {
+  let results = [{query: '', entries: notes.map(getSearchEntry)}];
+  return query => {
+    results = results.filter(result => query.startsWith(result.query));
+    let result = results[results.length - 1];
+    if (result.query !== query) {
+      const entries = result.entries.filter(({text}) => text.includes(query));
+      result = {query, entries, ids: entries.map(({id}) => id)};
+      results.push(result);
+    }
+    return result.ids;
+  };
+}
+
 const LEADING_CONTEXT_LENGTH = 12;
 
 /**
- * Returns the first line that contains `normalizedQuery`, or null. A match far
- * into the line moves to its start, where a single-line row still shows it.
+ * Returns the first line of `note` that contains `normalizedQuery`, or null. A
+ * match far into the line moves to its start, where a single-line row still shows it.
  */
-export function findMatchingLine(lines, normalizedQuery) {
-  const line = lines.find(({text}) =>
-    normalizeSearchText(text).includes(normalizedQuery),
-  );
-  if (!line) {
+export function findMatchingLine(note, normalizedQuery) {
+  const {text} = getSearchEntry(note);
+  const matchIndex = text.indexOf(normalizedQuery);
+  const precedingTexts = text.slice(0, matchIndex).split('\n');
+  // The title follows the last line, so a match in it has no line.
+  const line = note.lines[precedingTexts.length - 1];
+  if (matchIndex === -1 || !line) {
     return null;
   }
-  const matchIndex = normalizeSearchText(line.text).indexOf(normalizedQuery);
+  const column = precedingTexts.pop().length;
   const wordStart =
-    line.text.lastIndexOf(' ', matchIndex - LEADING_CONTEXT_LENGTH) + 1;
+    line.text.lastIndexOf(' ', column - LEADING_CONTEXT_LENGTH) + 1;
   return wordStart > 1
     ? {...line, text: `…${line.text.slice(wordStart)}`}
     : line;

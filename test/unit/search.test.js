@@ -1,4 +1,8 @@
-import {findMatchingLine, normalizeSearchText} from '../../src/utils/search';
+import {
+  createSearch,
+  findMatchingLine,
+  normalizeSearchText,
+} from '../../src/utils/search';
 import {parseNotation} from './notation';
 
 function isMatch(query, text) {
@@ -33,17 +37,43 @@ test.each([
 describe('findMatchingLine', () => {
   test('returns the first line that matches', () => {
     const lines = parseNotation('tea / [x]Äpfel / Apfelsaft');
-    expect(findMatchingLine(lines, 'apfel')).toBe(lines[1]);
+    expect(findMatchingLine({title: '', lines}, 'apfel')).toBe(lines[1]);
   });
 
   test('starts a long line shortly before the match', () => {
     const lines = parseNotation(
       'on the way home from work remember to buy milk',
     );
-    expect(findMatchingLine(lines, 'milk').text).toBe('…remember to buy milk');
+    expect(findMatchingLine({title: '', lines}, 'milk').text).toBe(
+      '…remember to buy milk',
+    );
+  });
+
+  test('returns null if only the title matches', () => {
+    const note = {title: 'Milk', lines: parseNotation('tea')};
+    expect(findMatchingLine(note, 'milk')).toBeNull();
   });
 
   test('returns null without a match', () => {
-    expect(findMatchingLine(parseNotation('tea'), 'milk')).toBeNull();
+    expect(
+      findMatchingLine({title: '', lines: parseNotation('tea')}, 'milk'),
+    ).toBeNull();
   });
+});
+
+test('a search gives the same ids whichever queries preceded it', () => {
+  const findIds = createSearch(
+    ['tea', 'team', 'milk'].map(text => ({
+      id: text,
+      title: '',
+      lines: parseNotation(text),
+    })),
+  );
+  expect(['te', 'team', 'tea', 'm', 'team'].map(findIds)).toEqual([
+    ['tea', 'team'],
+    ['team'],
+    ['tea', 'team'],
+    ['team', 'milk'],
+    ['team'],
+  ]);
 });

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useCallback, useEffect} from 'react';
+import {memo, useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
 import {getColor} from '../../theme/selectors';
@@ -25,6 +25,9 @@ const Input = styled(PlainInput).attrs({maxFontSizeMultiplier: 1.5})`
   min-width: 0;
 `;
 
+const SearchIcon = memo(MagnifyingGlassIcon);
+const ClearButton = memo(IconButton);
+
 export const SearchField = observer(function SearchField() {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -45,7 +48,7 @@ export const SearchField = observer(function SearchField() {
 
   return (
     <Container>
-      <MagnifyingGlassIcon size={20} color={colors.textMuted} />
+      <SearchIcon size={20} color={colors.textMuted} />
       <Input
         role="searchbox"
         aria-label={t('manager.search')}
@@ -57,7 +60,7 @@ export const SearchField = observer(function SearchField() {
         enterKeyHint="search"
       />
       {noteList.query !== '' && (
-        <IconButton
+        <ClearButton
           Icon={XMarkIcon}
           label={t('manager.clearSearch')}
           color={colors.textMuted}

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {reaction} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -49,10 +50,9 @@ function renderItem({item}) {
 
 /** `header` scrolls with the rows. */
 export const NoteList = observer(function NoteList({header}) {
-  const {items, normalizedQuery} = useStore().noteList;
+  const {noteList} = useStore();
   const insets = useSafeAreaInsets();
   const listRef = useRef(null);
-  // With stable props, FlashList skips a query that leaves `items` unchanged.
   const contentStyle = useMemo(
     () => ({
       paddingHorizontal: spacing.l,
@@ -61,14 +61,20 @@ export const NoteList = observer(function NoteList({header}) {
     [insets.bottom],
   );
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [normalizedQuery]);
+  // A reaction, so that a query that leaves the items unchanged renders nothing.
+  useEffect(
+    () =>
+      reaction(
+        () => noteList.normalizedQuery,
+        () => listRef.current?.scrollToOffset({offset: 0, animated: false}),
+      ),
+    [noteList],
+  );
 
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={noteList.items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
