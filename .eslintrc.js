@@ -1,4 +1,4 @@
-const OUTSIDE_SOURCE = ['dev', 'test', 'benchmark', 'native'];
+const OUTSIDE_SOURCE = ['dev', 'test', 'benchmark', 'scripts'];
 
 // From the top layer to the bottom one. A layer imports only the layers below it.
 const LAYERS = [
@@ -10,10 +10,14 @@ const LAYERS = [
 ];
 
 function forbidImports(files, directories) {
-  const patterns = directories.flatMap(directory =>
-    ['.', '..', '../..', '../../..'].map(prefix => `${prefix}/${directory}/*`),
-  );
-  return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
+  const patterns = directories.map(directory => `**/${directory}/*`);
+  return {
+    files,
+    rules: {
+      'no-restricted-imports': ['error', {patterns}],
+      'no-restricted-globals': ['error', 'require'],
+    },
+  };
 }
 
 module.exports = {
@@ -22,11 +26,13 @@ module.exports = {
   env: {es2022: true},
   ignorePatterns: ['build/', 'coverage/'],
   overrides: [
-    forbidImports(['src/**'], OUTSIDE_SOURCE),
+    forbidImports(['./index.js'], OUTSIDE_SOURCE),
+    forbidImports(['src/index.js'], [...OUTSIDE_SOURCE, 'native']),
+    forbidImports(['src/native/**'], [...OUTSIDE_SOURCE, ...LAYERS.flat()]),
     ...LAYERS.map((layer, index) =>
       forbidImports(
         layer.map(directory => `src/${directory}/**`),
-        [...OUTSIDE_SOURCE, ...LAYERS.slice(0, index).flat()],
+        [...OUTSIDE_SOURCE, 'native', ...LAYERS.slice(0, index).flat()],
       ),
     ),
     {files: ['dev/**', 'test/browser/**'], env: {browser: true, node: true}},

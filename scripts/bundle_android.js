@@ -58,7 +58,9 @@ function buildReleaseBundle() {
   assertNoDevelopmentModules(sourceMapPath);
 
   const compilerDirectory = path.dirname(
-    require.resolve('hermes-compiler/package.json'),
+    require.resolve('hermes-compiler/package.json', {
+      paths: [require.resolve('react-native')],
+    }),
   );
   runProgram(
     path.join(compilerDirectory, 'hermesc', HERMESC_PATHS[process.platform]),

@@ -10,6 +10,14 @@ export function installPlatformApis(device) {
   HTMLTextAreaElement.prototype.setSelection =
     HTMLTextAreaElement.prototype.setSelectionRange;
 
+  // On Android, a change event also carries the selection.
+  const addSelection = event => {
+    const {selectionStart: start, selectionEnd: end} = event.target;
+    event.selection = {start, end};
+  };
+  window.addEventListener('input', addSelection, {capture: true});
+  window.addEventListener('change', addSelection, {capture: true});
+
   // The tab's own state would report `background` while the iframe unloads,
   // and let the app flush during a force stop.
   const getAppState = () =>

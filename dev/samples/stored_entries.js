@@ -1,3 +1,13 @@
+import {
+  FONTS_KEY,
+  NOTE_INDEX_KEY,
+  SCHEMA_VERSION_KEY,
+  SETTINGS_KEY,
+} from '../../src/storage/keys';
+import {INITIAL_SETTINGS, SCHEMA_VERSION} from '../../src/storage/schema';
+import {serializeNote} from '../../src/storage/serialization';
+import {createLine} from '../../src/utils/lines';
+
 const MILLISECONDS_PER_MINUTE = 60000;
 
 const DEFAULT_NOTE_FIELDS = {
@@ -16,55 +26,36 @@ const DEFAULT_NOTE_FIELDS = {
   bubbleY: 150,
 };
 
-const SETTINGS = {
-  defaultPaperColor: '#FFF176',
-  defaultFontId: 'patrick-hand',
-  defaultFontSize: 19,
-  defaultTransparency: 0,
-  startAtBoot: false,
-  showNotification: true,
-  theme: 'system',
-  language: 'system',
-  shareCrossoutStyle: 'check',
-  hasCompletedFirstRun: true,
-};
-
-function createNoteEntries(sample, language, zOrder) {
+function createNote(sample, language, zOrder) {
   const {id, ageMinutes, crossedOut, fields} = sample;
   const [title, ...texts] = sample[language];
   const date = new Date(Date.now() - ageMinutes * MILLISECONDS_PER_MINUTE);
-  const note = {
+  return {
     id,
     title,
-    body: texts.join('\n'),
+    lines: texts.map((text, index) =>
+      createLine(text, crossedOut.includes(index)),
+    ),
     ...DEFAULT_NOTE_FIELDS,
     ...fields,
     zOrder,
     createdAt: date.toISOString(),
     updatedAt: date.toISOString(),
   };
-  const lines = texts.map((text, index) => ({
-    id: `line-${index}`,
-    noteId: id,
-    index,
-    text,
-    crossedOut: crossedOut.includes(index),
-  }));
-  return [
-    [`note:${id}`, note],
-    [`lines:${id}`, lines],
-  ];
 }
 
 /** The `[key, value]` pairs that the app would have stored for `samples`. */
 export function createStoredEntries(samples, language) {
+  const values = [
+    [SCHEMA_VERSION_KEY, SCHEMA_VERSION],
+    [SETTINGS_KEY, {...INITIAL_SETTINGS, hasCompletedFirstRun: true}],
+    [FONTS_KEY, []],
+    [NOTE_INDEX_KEY, samples.map(({id}) => id)],
+  ];
   return [
-    ['schemaVersion', 1],
-    ['settings', SETTINGS],
-    ['fonts', []],
-    ['noteIndex', samples.map(({id}) => id)],
+    ...values.map(([key, value]) => [key, JSON.stringify(value)]),
     ...samples.flatMap((sample, index) =>
-      createNoteEntries(sample, language, samples.length - index),
+      serializeNote(createNote(sample, language, samples.length - index)),
     ),
-  ].map(([key, value]) => [key, JSON.stringify(value)]);
+  ];
 }

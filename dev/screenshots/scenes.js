@@ -386,7 +386,7 @@ const ERROR_SCENES = {
     deviceState: {isPickedFileUnreadable: true},
     steps: [importText(FILES.emptyText), waitForText('errors.import.other')],
   },
-  import_error_no_room: {
+  import_error_capacity: {
     notes: SHOPPING_LIST,
     steps: [
       ...IN_SAMPLE_APP,
@@ -394,7 +394,7 @@ const ERROR_SCENES = {
         selectMenuItem('menu.more', 'menu.importText'),
         FILES.maxLengthText,
       ),
-      waitForText('errors.import.noRoom'),
+      waitForText('errors.import.exceedsCapacity'),
     ],
   },
   receive_error_empty: {

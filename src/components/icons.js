@@ -18,6 +18,7 @@ export {default as DocumentDuplicateIcon} from 'react-native-heroicons/outline/D
 export {default as EllipsisVerticalIcon} from 'react-native-heroicons/outline/EllipsisVerticalIcon';
 export {default as ExclamationTriangleIcon} from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 export {default as EyeDropperIcon} from 'react-native-heroicons/outline/EyeDropperIcon';
+export {default as EyeSlashIcon} from 'react-native-heroicons/outline/EyeSlashIcon';
 export {default as InformationCircleIcon} from 'react-native-heroicons/outline/InformationCircleIcon';
 export {default as LanguageIcon} from 'react-native-heroicons/outline/LanguageIcon';
 export {default as LockClosedIcon} from 'react-native-heroicons/outline/LockClosedIcon';

@@ -37,42 +37,41 @@ const Actions = styled.View`
   justify-content: center;
 `;
 
-/** Replaces a surface that failed to render. It reads no note, and offers a way out. */
-export function SurfaceError({onRetry}) {
+function BubbleError({noteId}) {
   const {t} = useTranslation();
-  const {dialogs, editor, windows} = useStore();
-  const surfaceId = useSurfaceId();
-  const {kind, noteId} = parseWindowId(surfaceId);
+  const {windows} = useStore();
+  return (
+    <Panel style={shadows.paper}>
+      <IconButton
+        Icon={ExclamationTriangleIcon}
+        label={t('renderError.note')}
+        onPress={() => windows.openNote(noteId)}
+      />
+    </Panel>
+  );
+}
 
-  useEffect(() => editor.stopEditingIn(surfaceId), [editor, surfaceId]);
-
-  if (kind === 'bubble') {
-    return (
-      <Panel style={shadows.paper}>
-        <IconButton
-          Icon={ExclamationTriangleIcon}
-          label={t('renderError.note')}
-          onPress={() => windows.openNote(noteId)}
+function NoteError({noteId, onRetry}) {
+  const {t} = useTranslation();
+  const {windows} = useStore();
+  return (
+    <Panel style={shadows.paper}>
+      <Message role="alert">{t('renderError.note')}</Message>
+      <Actions>
+        <Button
+          variant="text"
+          label={t('common.close')}
+          onPress={() => windows.closeNote(noteId)}
         />
-      </Panel>
-    );
-  }
+        <Button variant="text" label={t('common.retry')} onPress={onRetry} />
+      </Actions>
+    </Panel>
+  );
+}
 
-  if (kind === 'note') {
-    return (
-      <Panel style={shadows.paper}>
-        <Message role="alert">{t('renderError.note')}</Message>
-        <Actions>
-          <Button variant="text" label={t('common.retry')} onPress={onRetry} />
-          <Button
-            variant="text"
-            label={t('common.close')}
-            onPress={() => windows.closeNote(noteId)}
-          />
-        </Actions>
-      </Panel>
-    );
-  }
+function ScreenError({kind, onRetry}) {
+  const {t} = useTranslation();
+  const {dialogs} = useStore();
 
   function recoverSurface() {
     dialogs.dismissDialog();
@@ -92,4 +91,23 @@ export function SurfaceError({onRetry}) {
       </StatusMessage>
     </Background>
   );
+}
+
+const FALLBACKS = {
+  activity: ScreenError,
+  dialog: ScreenError,
+  note: NoteError,
+  bubble: BubbleError,
+};
+
+/** Replaces a surface that failed to render. It reads no note. */
+export function SurfaceError({onRetry}) {
+  const {editor} = useStore();
+  const surfaceId = useSurfaceId();
+  const {kind, noteId} = parseWindowId(surfaceId);
+  const Fallback = FALLBACKS[kind];
+
+  useEffect(() => editor.stopEditingIn(surfaceId), [editor, surfaceId]);
+
+  return <Fallback kind={kind} noteId={noteId} onRetry={onRetry} />;
 }

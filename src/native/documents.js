@@ -16,11 +16,16 @@ function shareFromActivity(text) {
       AppState.addEventListener('change', appState => {
         hasPaused = hasPaused || appState === 'background';
       }),
-      AppState.addEventListener('focus', () => hasPaused && resolve()),
-      overlay.addListener(
-        'deviceStateChanged',
-        ({isActivityVisible}) => isActivityVisible || resolve(),
-      ),
+      AppState.addEventListener('focus', () => {
+        if (hasPaused) {
+          resolve();
+        }
+      }),
+      overlay.addListener('deviceStateChanged', ({isActivityVisible}) => {
+        if (!isActivityVisible) {
+          resolve();
+        }
+      }),
     );
     Share.share({message: text}).catch(reject);
   }).finally(() =>

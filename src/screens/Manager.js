@@ -29,6 +29,10 @@ const FloatingButton = styled(Button)`
   border-radius: 18px;
 `;
 
+const RestoreButton = styled(Button)`
+  margin-top: ${spacing.s}px;
+`;
+
 const NoticeArea = styled.View`
   padding: 0 ${spacing.l}px;
 `;
@@ -50,7 +54,7 @@ const SearchResults = observer(function SearchResults() {
 
 export const Manager = observer(function Manager({navigation}) {
   const {t} = useTranslation();
-  const {notes, sharing, windows} = useStore();
+  const {backup, notes, sharing, windows} = useStore();
   const insets = useSafeAreaInsets();
   const newNoteProps = {
     Icon: PlusIcon,
@@ -95,6 +99,11 @@ export const Manager = observer(function Manager({navigation}) {
             title={t('manager.empty.title')}
             message={t('manager.empty.message')}>
             <Button {...newNoteProps} />
+            <RestoreButton
+              variant="text"
+              label={t('settings.restoreBackup')}
+              onPress={() => backup.restoreBackup()}
+            />
           </StatusMessage>
         </>
       )}

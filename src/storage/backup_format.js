@@ -4,6 +4,7 @@ import {InputError} from '../utils/errors';
 import {MAX_BACKUP_FILE_BYTES, MAX_BODY_LENGTH} from '../utils/limits';
 import {createLine, joinLines} from '../utils/lines';
 import {INITIAL_WINDOW_FIELDS} from '../utils/notes';
+import {pickFields} from '../utils/records';
 import {decodeUtf8} from '../utils/utf8';
 import {noteContentEntries, preferenceEntries, versionSchema} from './schema';
 
@@ -34,10 +35,6 @@ const backupSchema = v.object({
 
 const NOTE_FIELDS = Object.keys(noteContentEntries);
 const PREFERENCE_FIELDS = Object.keys(preferenceEntries);
-
-function pickFields(record, fields) {
-  return Object.fromEntries(fields.map(field => [field, record[field]]));
-}
 
 export function assertBackupSize(byteCount) {
   if (byteCount > MAX_BACKUP_FILE_BYTES) {

@@ -6,7 +6,7 @@ export const NOTICE_KEY = 'noticeKeys';
 
 export const NOTE_PREFIX = 'note:';
 export const LINES_PREFIX = 'lines:';
-export const UNREADABLE_PREFIX = 'unreadable:';
+const UNREADABLE_PREFIX = 'unreadable:';
 
 export function getNoteKey(noteId) {
   return NOTE_PREFIX + noteId;

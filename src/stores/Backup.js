@@ -9,7 +9,7 @@ import {InputError} from '../utils/errors';
 import {INITIAL_FONT_ID} from '../utils/fonts';
 import {MAX_BACKUP_FILE_BYTES} from '../utils/limits';
 import {ACTIVITY_SURFACE_ID} from '../utils/surface_ids';
-import {consumeFile, deleteFileQuietly} from './picked_file';
+import {consumeFile, deleteFileIgnoringErrors} from './picked_file';
 
 export const Backup = types
   // From 0 to 1.
@@ -70,7 +70,7 @@ export const Backup = types
         } catch (error) {
           dialogs.showError('backup', error, ACTIVITY_SURFACE_ID);
         } finally {
-          yield deleteFileQuietly(fileSystem, path);
+          yield deleteFileIgnoringErrors(fileSystem, path);
         }
       }),
 

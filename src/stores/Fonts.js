@@ -11,7 +11,7 @@ import {
 import {MAX_FONT_FILE_BYTES} from '../utils/limits';
 import {ACTIVITY_SURFACE_ID} from '../utils/surface_ids';
 import {createTitle, splitFileName} from '../utils/text';
-import {consumeFile, deleteFileQuietly} from './picked_file';
+import {consumeFile, deleteFileIgnoringErrors} from './picked_file';
 
 const FONT_ID_LENGTH = 12;
 const FILE_PREFIX = 'font-';
@@ -78,7 +78,7 @@ export const Fonts = types
           throw new InputError('invalid', `${file.name} does not load`);
         }
       } catch (error) {
-        await deleteFileQuietly(fileSystem, fileUri);
+        await deleteFileIgnoringErrors(fileSystem, fileUri);
         throw error;
       }
       const addedAt = new Date().toISOString();
@@ -109,7 +109,7 @@ export const Fonts = types
           const previousFonts = self.customFonts;
           if (!(yield saveCustomFonts([...previousFonts, font]))) {
             yield saveCustomFonts(previousFonts);
-            yield deleteFileQuietly(fileSystem, font.fileUri);
+            yield deleteFileIgnoringErrors(fileSystem, font.fileUri);
             throw new InputError('notSaved', `${FONTS_KEY} was not saved`);
           }
         } catch (error) {
@@ -130,7 +130,7 @@ export const Fonts = types
         );
         const otherFonts = self.customFonts.filter(font => font.id !== fontId);
         if (yield saveCustomFonts(otherFonts)) {
-          yield deleteFileQuietly(fileSystem, fileUri);
+          yield deleteFileIgnoringErrors(fileSystem, fileUri);
         }
       }),
     };

@@ -28,6 +28,15 @@ export const Layout = types.model('Layout').views(self => ({
     return layOutBubbles(self.minimizedNotes, getRoot(self).device.bounds);
   },
 
+  /** Callers store the result, so that the bubble stays when a neighbor leaves. */
+  findFreeBubblePosition(noteId, preferredPosition) {
+    const bubbles = [
+      ...self.minimizedNotes.filter(({id}) => id !== noteId),
+      {...preferredPosition, id: noteId},
+    ];
+    return layOutBubbles(bubbles, getRoot(self).device.bounds).get(noteId);
+  },
+
   /** Overlays lie above every Activity, including a picker or the share sheet. */
   get isSystemScreenOpen() {
     const {device, sharing} = getRoot(self);

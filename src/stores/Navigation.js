@@ -29,8 +29,10 @@ export const Navigation = types
       self.isSearching = false;
       if (!self.isOnManager || self.request) {
         self.request = {editorNoteId: null};
+      }
+      if (!self.isOnManager) {
         // Ahead of the navigator, so that the notes are visible at once.
-        self.routeName = self.routeName && 'Manager';
+        self.routeName = 'Manager';
       }
     },
 

@@ -1,7 +1,11 @@
 import {computed} from 'mobx';
 import {getRoot, types} from 'mobx-state-tree';
 import {hasSameItems} from '../utils/arrays';
-import {createSearch, normalizeSearchText} from '../utils/search';
+import {
+  createSearch,
+  findMatchingLine,
+  normalizeSearchText,
+} from '../utils/search';
 
 // List items are note ids and these headers, which no id can equal.
 export const ON_SCREEN_HEADER = 'header:onScreen';
@@ -80,5 +84,17 @@ export const NoteList = types
   .actions(self => ({
     setQuery(query) {
       self.query = query;
+    },
+
+    /** Opens the note of a row, scrolled to the line that matches the query. */
+    openRow(noteId) {
+      const {notes, scrolling, windows} = getRoot(self);
+      const line =
+        self.normalizedQuery &&
+        findMatchingLine(notes.getNote(noteId), self.normalizedQuery);
+      if (line) {
+        scrolling.revealLine(noteId, line.id);
+      }
+      windows.openNote(noteId);
     },
   }));

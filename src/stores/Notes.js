@@ -1,7 +1,10 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {createLaterTimestamp} from '../utils/dates';
-import {createNoteRecord} from '../utils/notes';
+import {INITIAL_WINDOW_FIELDS, createNoteRecord} from '../utils/notes';
+import {pickFields} from '../utils/records';
 import {createRecordMap} from './record_map';
+
+const WINDOW_STATE_FIELDS = ['id', ...Object.keys(INITIAL_WINDOW_FIELDS)];
 
 function compareByRecency(a, b) {
   if (a.updatedAt === b.updatedAt) {
@@ -13,9 +16,7 @@ function compareByRecency(a, b) {
 function listWindowStates(notes) {
   return notes
     .filter(note => note.state !== 'closed')
-    .map(({id, state, x, y, width, height, bubbleX, bubbleY, zOrder}) => {
-      return {id, state, x, y, width, height, bubbleX, bubbleY, zOrder};
-    })
+    .map(note => pickFields(note, WINDOW_STATE_FIELDS))
     .sort((a, b) => a.zOrder - b.zOrder);
 }
 

@@ -10,12 +10,14 @@ import {Device} from './Device';
 import {Dialogs} from './Dialogs';
 import {Editor} from './Editor';
 import {Fonts} from './Fonts';
+import {Frames} from './Frames';
 import {History} from './History';
 import {Layout} from './Layout';
 import {Localization} from './Localization';
 import {Navigation} from './Navigation';
 import {NoteList} from './NoteList';
 import {Notes} from './Notes';
+import {Scrolling} from './Scrolling';
 import {Settings} from './Settings';
 import {Sharing} from './Sharing';
 import {Toasts} from './Toasts';
@@ -37,12 +39,14 @@ const Root = types
     dialogs: createChild(Dialogs),
     editor: createChild(Editor),
     fonts: createChild(Fonts),
+    frames: createChild(Frames),
     history: createChild(History),
     layout: createChild(Layout),
     localization: createChild(Localization),
     navigation: createChild(Navigation),
     noteList: createChild(NoteList),
     notes: createChild(Notes),
+    scrolling: createChild(Scrolling),
     settings: createChild(Settings),
     sharing: createChild(Sharing),
     toasts: createChild(Toasts),

@@ -1,6 +1,7 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {SETTINGS_KEY} from '../storage/keys';
 import {INITIAL_SETTINGS} from '../storage/schema';
+import {pickFields} from '../utils/records';
 
 const DEFAULT_STYLE_SETTINGS = {
   paperColor: 'defaultPaperColor',
@@ -14,9 +15,7 @@ export const Settings = types
   .volatile(() => ({...INITIAL_SETTINGS}))
   .views(self => ({
     get record() {
-      return Object.fromEntries(
-        Object.keys(INITIAL_SETTINGS).map(name => [name, self[name]]),
-      );
+      return pickFields(self, Object.keys(INITIAL_SETTINGS));
     },
 
     get isNightMode() {

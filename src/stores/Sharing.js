@@ -49,12 +49,16 @@ export const Sharing = types
     }
 
     function appendImportedLines(noteId, importedLines) {
-      const {history, notes} = getRoot(self);
+      const {history, notes, scrolling} = getRoot(self);
       const lines = appendLines(notes.getNote(noteId).lines, importedLines);
       if (joinLines(lines).length > MAX_BODY_LENGTH) {
-        throw new InputError('noRoom', `body would exceed ${MAX_BODY_LENGTH}`);
+        throw new InputError(
+          'exceedsCapacity',
+          `body would exceed ${MAX_BODY_LENGTH}`,
+        );
       }
       history.changeLines(noteId, lines);
+      scrolling.revealLine(noteId, importedLines[0].id);
     }
 
     return {
@@ -102,14 +106,14 @@ export const Sharing = types
 
       /** Creates a note from what another app shared. */
       receiveContent: flow(function* (command) {
-        const {device, dialogs} = getRoot(self);
+        const {dialogs} = getRoot(self);
         try {
           openNewNote(yield readSharedContent(command));
         } catch (error) {
           dialogs.showError(
             command.file ? 'import' : 'receive',
             error,
-            device.canDrawOverlays ? DIALOG_WINDOW_ID : ACTIVITY_SURFACE_ID,
+            DIALOG_WINDOW_ID,
           );
         }
       }),

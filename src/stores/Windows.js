@@ -1,13 +1,7 @@
 import {when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
-import {layOutBubbles, snapToEdge} from '../utils/bubble_layout';
-import {
-  SHADOW_MARGIN,
-  clampNoteFrame,
-  expandFrame,
-  findCascadePosition,
-  hidesAnyFrame,
-} from '../utils/geometry';
+import {snapToEdge} from '../utils/bubble_layout';
+import {findCascadePosition, hidesAnyFrame} from '../utils/geometry';
 import {MAX_OPEN_NOTES} from '../utils/limits';
 import {
   ACTIVITY_SURFACE_ID,
@@ -16,9 +10,8 @@ import {
 } from '../utils/surface_ids';
 
 const FOCUS_TIMEOUT_MS = 1000;
-const STEP_LENGTH = 56;
 
-/** Opens, arranges and closes the windows of notes. */
+/** Opens, raises, minimizes and closes the windows of notes. */
 export const Windows = types
   .model('Windows', {areAllHidden: false})
   .actions(self => {
@@ -42,16 +35,6 @@ export const Windows = types
       return {...position, ...snapToEdge(rightEdge, device.bounds)};
     }
 
-    /** Stores the free position, so that the bubble stays when a neighbor leaves. */
-    function findFreeBubblePosition(noteId, preferredPosition) {
-      const {device, layout} = getRoot(self);
-      const bubbles = [
-        ...layout.minimizedNotes.filter(({id}) => id !== noteId),
-        {...preferredPosition, id: noteId},
-      ];
-      return layOutBubbles(bubbles, device.bounds).get(noteId);
-    }
-
     function floatNote(noteId) {
       const {localization, notes, toasts} = getRoot(self);
       self.areAllHidden = false;
@@ -71,7 +54,7 @@ export const Windows = types
       openNote(noteId) {
         const {device, dialogs, editor, navigation} = getRoot(self);
         editor.stopEditing();
-        dialogs.dismissDialog();
+        dialogs.saveAndDismissDialog();
         if (!device.canDrawOverlays) {
           navigation.showEditor(noteId);
           return ACTIVITY_SURFACE_ID;
@@ -89,9 +72,9 @@ export const Windows = types
       },
 
       minimizeNote(noteId) {
-        const {notes} = getRoot(self);
+        const {layout, notes} = getRoot(self);
         notes.updateNote(noteId, {
-          ...findFreeBubblePosition(noteId, notes.getNote(noteId)),
+          ...layout.findFreeBubblePosition(noteId, notes.getNote(noteId)),
           state: 'minimized',
         });
       },
@@ -116,12 +99,14 @@ export const Windows = types
           notes.updateNote(id, {state: 'open'});
         }
         self.areAllHidden = false;
-        dialogs.dismissDialog();
-        navigation.showManager();
+        if (notes.windowStates.length > 0) {
+          dialogs.saveAndDismissDialog();
+          navigation.showManager();
+        }
       },
 
       hideAll() {
-        getRoot(self).dialogs.dismissDialog();
+        getRoot(self).dialogs.saveAndDismissDialog();
         self.areAllHidden = true;
       },
 
@@ -147,61 +132,6 @@ export const Windows = types
           timeout: FOCUS_TIMEOUT_MS,
         }).catch(() => {});
       }),
-
-      /** `changes` holds a position, a size or both. */
-      setNoteFrame(noteId, changes) {
-        const {device, notes} = getRoot(self);
-        const note = notes.getNote(noteId);
-        const frame = clampNoteFrame({...note, ...changes}, device.bounds);
-        const roundedChanges = Object.keys(changes).map(name => [
-          name,
-          Math.round(frame[name]),
-        ]);
-        notes.updateNote(noteId, Object.fromEntries(roundedChanges));
-      },
-
-      moveBubble(noteId, {x, y}) {
-        const {device, notes} = getRoot(self);
-        const position = snapToEdge({x, y: Math.round(y)}, device.bounds);
-        notes.updateNote(noteId, findFreeBubblePosition(noteId, position));
-      },
-
-      /** `step` gives -1 or 1 for one field of the frame. For screen readers. */
-      stepNoteFrame(noteId, step) {
-        const {device, notes} = getRoot(self);
-        const frame = clampNoteFrame(notes.getNote(noteId), device.bounds);
-        const [[name, direction]] = Object.entries(step);
-        self.setNoteFrame(noteId, {
-          [name]: frame[name] + direction * STEP_LENGTH,
-        });
-      },
-
-      stepBubble(noteId, {y = 0, switchesSide = false}) {
-        const {device, layout} = getRoot(self);
-        const {bubbleX, bubbleY} = layout.bubblePositions.get(noteId);
-        self.moveBubble(noteId, {
-          x: switchesSide ? device.screenSize.width - bubbleX : bubbleX,
-          y: bubbleY + y * STEP_LENGTH,
-        });
-      },
-
-      endGesture({id, gesture, frame}) {
-        const {kind, noteId} = parseWindowId(id);
-        const state = getRoot(self).notes.getNote(noteId)?.state;
-        const {x, y, width, height} = expandFrame(frame, -SHADOW_MARGIN);
-        if (kind === 'bubble' && state === 'minimized' && gesture === 'move') {
-          self.moveBubble(noteId, {x, y});
-        } else if (kind === 'note' && state === 'open') {
-          if (gesture === 'move') {
-            self.setNoteFrame(noteId, {x, y});
-          } else if (gesture === 'resize') {
-            self.setNoteFrame(noteId, {width, height});
-          }
-          return self.raiseNote(noteId);
-        }
-        // The descriptors can be unchanged although the gesture moved the window.
-        return self.sendWindows();
-      },
 
       sendWindows: flow(function* () {
         const {device, layout} = getRoot(self);

@@ -8,10 +8,10 @@ const ON_EACH_CHANGE = {fireImmediately: true, equals: compareStructural};
 
 function listenToDevice(store) {
   const {autosave, overlay} = getEnv(store);
-  const {commandQueue, device, dialogs, editor, windows} = store;
+  const {commandQueue, device, dialogs, editor, frames} = store;
 
   overlay.addListener('deviceStateChanged', device.setState);
-  overlay.addListener('windowGestureEnded', windows.endGesture);
+  overlay.addListener('windowGestureEnded', frames.endGesture);
   overlay.addListener('windowDismissRequested', ({id}) => {
     if (id === DIALOG_WINDOW_ID) {
       dialogs.dismissDialog();
@@ -55,7 +55,7 @@ function endOffScreenInteractions(store) {
       editor.stopEditing();
     }
     if (dialogs.surfaceId === DIALOG_WINDOW_ID && !device.canDrawOverlays) {
-      dialogs.dismissDialog();
+      dialogs.saveAndDismissDialog();
     }
   });
 }
@@ -99,42 +99,41 @@ function syncService(store) {
   const {autosave, overlay} = getEnv(store);
   const {commandQueue, device, layout, notes, settings, windows} = store;
 
-  function getRequiredCall() {
-    // The service also keeps alive a process that holds the only copy of an edit.
-    const isNeeded =
-      device.canDrawOverlays &&
-      (settings.showNotification ||
-        layout.descriptors.length > 0 ||
-        notes.unsavedIds.size > 0);
-    if (
-      commandQueue.pendingRunCount > 0 ||
-      isNeeded === device.isServiceRunning
-    ) {
-      return null;
+  // The service also keeps alive a process that holds the only copy of an edit.
+  const isNeeded = () =>
+    device.canDrawOverlays &&
+    (settings.showNotification ||
+      layout.descriptors.length > 0 ||
+      notes.unsavedIds.size > 0);
+  const isIdle = () => commandQueue.pendingRunCount === 0;
+  const shouldStart = () => isIdle() && isNeeded() && !device.isServiceRunning;
+  const shouldStop = () => isIdle() && !isNeeded() && device.isServiceRunning;
+
+  async function updateService() {
+    if (shouldStart()) {
+      // A visible window permits a start from the background.
+      await windows.sendWindows();
+      if (shouldStart()) {
+        await overlay.startService();
+      }
+    } else if (shouldStop()) {
+      // Without the service, Android can end the process at any time.
+      await autosave.flush();
+      if (shouldStop()) {
+        await overlay.stopService();
+      }
     }
-    return isNeeded ? 'startService' : 'stopService';
   }
 
   reaction(
     // Android can refuse a background start; a visible Activity allows a retry.
-    () => [getRequiredCall(), device.isActivityVisible],
-    async ([call]) => {
-      if (!call) {
-        return;
-      }
-      // A visible window permits a background start. After a stop, the process may die.
-      await (call === 'startService'
-        ? windows.sendWindows()
-        : autosave.flush());
-      if (getRequiredCall() === call) {
-        await overlay[call]();
-      }
-    },
+    () => [shouldStart(), shouldStop(), device.isActivityVisible],
+    updateService,
     ON_EACH_CHANGE,
   );
 }
 
-/** Keeps the store and the device in step for the lifetime of the process. */
+/** Synchronizes the store and the device for the lifetime of the process. */
 export function connectDevice(store) {
   listenToDevice(store);
   endOffScreenInteractions(store);

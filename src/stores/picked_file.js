@@ -1,5 +1,5 @@
 /** A cache file that cannot be deleted is left for Android to clear. */
-export function deleteFileQuietly(fileSystem, path) {
+export function deleteFileIgnoringErrors(fileSystem, path) {
   return fileSystem.deleteFile(path).catch(() => {});
 }
 
@@ -8,6 +8,6 @@ export async function consumeFile(fileSystem, file, readFile) {
   try {
     return await readFile(file);
   } finally {
-    await deleteFileQuietly(fileSystem, file.path);
+    await deleteFileIgnoringErrors(fileSystem, file.path);
   }
 }

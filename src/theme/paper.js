@@ -7,8 +7,8 @@ import {
   isDarkColor,
 } from '../utils/color';
 
-// The full-screen editor has room for rows that are easier to tap.
-const LINE_HEIGHT_RATIOS = {window: 1.6, fullScreen: 2.1};
+const LINE_HEIGHT_RATIO = 1.6;
+const TALL_LINE_HEIGHT_RATIO = 2.1;
 const MIN_LINE_HEIGHT = 24;
 const TEXT_SHADOW_MIN_TRANSPARENCY = 40;
 
@@ -29,11 +29,11 @@ export const getPaperColors = memoize(paperColor => {
 export function createPaperTheme({
   paperColor,
   transparency,
-  isFullScreen,
+  hasTallRows,
   ...typography
 }) {
   const colors = getPaperColors(paperColor);
-  const ratio = LINE_HEIGHT_RATIOS[isFullScreen ? 'fullScreen' : 'window'];
+  const ratio = hasTallRows ? TALL_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO;
   return {
     ...typography,
     colors,

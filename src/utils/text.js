@@ -4,6 +4,7 @@ import {MAX_TITLE_LENGTH} from './limits';
 const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20E3/u;
 const LETTER = /\p{L}/u;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/;
+const MIN_PARAGRAPH_LENGTH = 120;
 
 export function isBlank(text) {
   return text.trim() === '';
@@ -57,4 +58,16 @@ export function splitFileName(fileName) {
     baseName: fileName.slice(0, dotIndex),
     extension: fileName.slice(dotIndex + 1).toLowerCase(),
   };
+}
+
+/**
+ * Text does not report which character was tapped. In a paragraph, this returns
+ * the end of the word at `heightFraction` of the text; in a short line, its end.
+ */
+export function estimateTappedColumn(text, heightFraction) {
+  if (text.length < MIN_PARAGRAPH_LENGTH) {
+    return text.length;
+  }
+  const wordEnd = text.indexOf(' ', Math.round(heightFraction * text.length));
+  return wordEnd === -1 ? text.length : wordEnd;
 }

@@ -40,9 +40,9 @@ const Initials = styled.Text.attrs({
 
 export const BubbleWindow = observer(function BubbleWindow({noteId}) {
   const {t} = useTranslation();
-  const {layout, localization, notes, windows} = useStore();
+  const {frames, layout, localization, notes, windows} = useStore();
   const moveActions = useStepActions(MOVE_STEPS, step =>
-    windows.stepBubble(noteId, step),
+    frames.stepBubble(noteId, step),
   );
   const position = layout.bubblePositions.get(noteId);
   // The surface outlives the bubble until native code removes the window.

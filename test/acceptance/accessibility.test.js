@@ -1,5 +1,11 @@
 import {render, screen} from '@testing-library/react-native';
-import {AccessibilityInfo, Pressable, TextInput, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Pressable,
+  TextInput,
+  View,
+} from 'react-native';
 import {FakePhone, PORTRAIT} from '../fakes/phone';
 import {
   listAccessibilityProblems,
@@ -31,6 +37,7 @@ import {
   getLines,
   longPressLine,
   openStyleSheet,
+  swipeLine,
   tapLine,
 } from '../helpers/note';
 import {SEED_FRAME, floatNotes, launchWithNotes} from '../helpers/seed';
@@ -219,7 +226,7 @@ describe('TalkBack actions', () => {
   });
 });
 
-test('a row speaks its state, edit time, progress and preview', async () => {
+test('a row announces its state, edit time, progress and preview', async () => {
   await launchWithNotes(NOTES);
 
   expect(getRow('milk')).toHaveProp(
@@ -254,4 +261,16 @@ test('each line is aligned by its own direction', async () => {
 
   expect(getLineStyle('milk').textAlign).toBe('left');
   expect(getLineStyle('חלב').textAlign).toBe('right');
+});
+
+test('reduced motion makes transitions instant', async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  const timingSpy = jest.spyOn(Animated, 'timing');
+
+  await floatNotes(['milk']);
+  await swipeLine('milk', {dx: 80});
+
+  const durations = timingSpy.mock.calls.map(([, config]) => config.duration);
+  timingSpy.mockRestore();
+  expect(durations).toEqual([0, 0]);
 });

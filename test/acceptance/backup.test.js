@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {Buffer} from 'node:buffer';
-import {forceStop, perform, restartApp} from '../helpers/app';
+import {forceStop, performAction, restartApp} from '../helpers/app';
 import {getDialog, getToast, pressButton} from '../helpers/controls';
 import {
   IMAGE_FILE,
@@ -47,7 +47,7 @@ async function openSettingsWithNotes(notes, options) {
 }
 
 /** Saves a backup on another phone. */
-async function createBackup(notes, options) {
+async function saveBackupOfNotes(notes, options) {
   const phone = await openSettingsWithNotes(notes, options);
   const file = await saveBackup(phone);
   forceStop(phone);
@@ -110,7 +110,7 @@ describe('saving a backup', () => {
 
 describe('restoring a backup', () => {
   test('brings the notes to a new phone, closed', async () => {
-    const file = await createBackup([STYLED_NOTE]);
+    const file = await saveBackupOfNotes([STYLED_NOTE]);
     const phone = await openSettingsWithNotes();
 
     await restoreBackup(phone, file);
@@ -127,7 +127,7 @@ describe('restoring a backup', () => {
 
   test('applies the settings at once', async () => {
     const settings = {theme: 'night', startAtBoot: true, defaultFontSize: 12};
-    const file = await createBackup([], {settings});
+    const file = await saveBackupOfNotes([], {settings});
     const phone = await openSettingsWithNotes();
 
     await restoreBackup(phone, file);
@@ -140,7 +140,7 @@ describe('restoring a backup', () => {
   });
 
   test('merges by id and keeps the newer edit', async () => {
-    const file = await createBackup([
+    const file = await saveBackupOfNotes([
       {id: 'a', lines: 'a in backup', updatedAt: LATER_TIMESTAMP},
       {id: 'b', lines: 'b in backup'},
       {id: 'd', lines: 'd in backup'},
@@ -163,7 +163,7 @@ describe('restoring a backup', () => {
   });
 
   test('twice adds nothing', async () => {
-    const file = await createBackup(['milk', 'tea']);
+    const file = await saveBackupOfNotes(['milk', 'tea']);
     const phone = await openSettingsWithNotes();
     await restoreBackup(phone, file);
     await pressButton('OK');
@@ -176,9 +176,12 @@ describe('restoring a backup', () => {
   });
 
   test('replaces a missing font with the default font', async () => {
-    const file = await createBackup([{lines: 'milk', fontId: 'addedFont'}], {
-      settings: {defaultFontId: 'caveat'},
-    });
+    const file = await saveBackupOfNotes(
+      [{lines: 'milk', fontId: 'addedFont'}],
+      {
+        settings: {defaultFontId: 'caveat'},
+      },
+    );
     const phone = await openSettingsWithNotes();
 
     await restoreBackup(phone, file);
@@ -189,7 +192,7 @@ describe('restoring a backup', () => {
   });
 
   test('replaces a missing default font with Patrick Hand', async () => {
-    const file = await createBackup([], {
+    const file = await saveBackupOfNotes([], {
       settings: {defaultFontId: 'addedFont'},
     });
     const phone = await openSettingsWithNotes();
@@ -202,7 +205,7 @@ describe('restoring a backup', () => {
   });
 
   test('accepts any file name', async () => {
-    const file = await createBackup(['milk']);
+    const file = await saveBackupOfNotes(['milk']);
     const phone = await openSettingsWithNotes();
 
     await restoreBackup(phone, {...file, name: 'download.bin'});
@@ -211,7 +214,7 @@ describe('restoring a backup', () => {
   });
 
   test('shows progress that Back cannot dismiss', async () => {
-    const file = await createBackup(['milk']);
+    const file = await saveBackupOfNotes(['milk']);
     const phone = await openSettingsWithNotes();
     const unblockStorage = blockStorage(phone);
 
@@ -219,12 +222,12 @@ describe('restoring a backup', () => {
     await pressBack(phone);
     expect(screen.getByRole('progressbar')).toBeVisible();
 
-    await perform(unblockStorage);
+    await performAction(unblockStorage);
     expect(getDialog().title).toBe('Backup restored');
   });
 
   test('reports notes that could not be saved', async () => {
-    const file = await createBackup(['milk']);
+    const file = await saveBackupOfNotes(['milk']);
     const phone = await openSettingsWithNotes();
     failStorage(phone, 'multiSet');
 
@@ -244,7 +247,7 @@ describe('restoring a backup', () => {
 
 describe('a bad backup changes nothing and names the cause', () => {
   async function expectRefusal(createAnswer, message) {
-    const file = await createBackup(
+    const file = await saveBackupOfNotes(
       [
         {id: 'a', lines: 'eggs'},
         {id: 'b', lines: 'tea'},
@@ -328,4 +331,13 @@ describe('a bad backup changes nothing and names the cause', () => {
       file => changeBackup(file, ({notes}) => notes.push(notes[0])),
       'invalid value',
     ));
+});
+
+test('the empty Manager of a new phone restores a backup', async () => {
+  const file = await saveBackupOfNotes(['milk']);
+  const phone = await launchWithNotes([]);
+
+  await restoreBackup(phone, file);
+
+  expect(getStoredNote(phone).body).toBe('milk');
 });

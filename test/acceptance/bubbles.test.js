@@ -81,7 +81,7 @@ describe('a bubble', () => {
 });
 
 describe('several bubbles', () => {
-  test('do not overlap while the edges have room', async () => {
+  test('do not overlap while the edges have free positions', async () => {
     const phone = await floatNotes(
       createNumberedNotes(20, {state: 'minimized'}),
     );

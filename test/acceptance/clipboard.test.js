@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime} from '../helpers/app';
-import {getToast, pressButton} from '../helpers/controls';
+import {getToast, pressButton, pressMenuItem} from '../helpers/controls';
 import {getLabel} from '../helpers/elements';
 import {
   getInputText,
@@ -19,6 +19,7 @@ import {
 import {SEED_TIMESTAMP, floatNotes, launchWithNotes} from '../helpers/seed';
 import {getStoredNote} from '../helpers/stored_data';
 import {NOTE_SURFACES} from '../helpers/surfaces';
+import {changeDeviceState} from '../helpers/system';
 import {getWindow, hasFocusableWindow} from '../helpers/windows';
 
 describe.each(NOTE_SURFACES)('%s', (_, showNote) => {
@@ -176,7 +177,7 @@ describe('the title bar while text is selected', () => {
     expect(phone.clipboardText).toBe(expectedClipboardText);
   });
 
-  test('leaves them to the menu when it has no room', async () => {
+  test('leaves them to the menu when it is narrower than 200 dp', async () => {
     await selectWord({width: 150});
 
     expect(screen.getAllByRole('button').map(getLabel)).toEqual([
@@ -205,4 +206,16 @@ describe('a toast', () => {
     expect(phone.renderingRequestCount).toBeGreaterThan(0);
     expect(getToast()).toBeNull();
   });
+});
+
+test('Cut does nothing once the edit mode has ended behind the open menu', async () => {
+  const phone = await floatNotes(['milk']);
+  await tapLine('milk');
+  await selectText('milk');
+  await openMenu();
+  await changeDeviceState(phone, {isScreenOn: false});
+
+  await pressMenuItem('Cut');
+
+  expect(getStoredNote(phone).body).toBe('milk');
 });

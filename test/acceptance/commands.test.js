@@ -1,4 +1,9 @@
-import {getActivity, listWindows, perform, startProcess} from '../helpers/app';
+import {
+  getActivity,
+  listWindows,
+  performAction,
+  startProcess,
+} from '../helpers/app';
 import {getDialog, pressButton} from '../helpers/controls';
 import {IMAGE_FILE, createFile, listFilePaths} from '../helpers/files';
 import {isEditing} from '../helpers/keyboard';
@@ -102,7 +107,7 @@ describe('a command runs exactly once', () => {
     await sendCommand(phone, NEW_NOTE);
     expect(phone.descriptors).toEqual([]);
 
-    await perform(unblockStorage);
+    await performAction(unblockStorage);
 
     expect(listNoteLabels()).toEqual(['milk', 'Note, Jan 10']);
   });
@@ -113,7 +118,7 @@ describe('a command runs exactly once', () => {
     await shareFile(phone, createFile('first.txt', 'a'));
     await shareText(phone, 'second');
 
-    await perform(unblockStorage);
+    await performAction(unblockStorage);
 
     expect(listNoteLabels()).toEqual(['first', 'second']);
   });
@@ -121,7 +126,7 @@ describe('a command runs exactly once', () => {
   test('when its event is repeated', async () => {
     const phone = await floatNotes();
 
-    await perform(() => {
+    await performAction(() => {
       phone.queueCommand(NEW_NOTE);
       phone.events.emit('noteRequested');
     });

@@ -112,7 +112,7 @@ describe('adding a font', () => {
       {errorCode: 'unavailable'},
       /didn't open the file picker/,
     ],
-  ])('refuses %s and leaves nothing behind', async (_, answer, message) => {
+  ])('refuses %s and leaves no file or record', async (_, answer, message) => {
     const phone = await openFonts();
 
     await addFont(phone, answer);
@@ -120,7 +120,7 @@ describe('adding a font', () => {
     expectRefusal(phone, message);
   });
 
-  test('leaves nothing behind when the copy fails halfway', async () => {
+  test('leaves no file or record when the copy fails halfway', async () => {
     const phone = createPhone();
     await launchWithMethods(phone, 'fileSystem', {
       async copyFile(sourcePath, targetPath) {
@@ -135,7 +135,7 @@ describe('adding a font', () => {
     expectRefusal(phone, /couldn't be read or copied/);
   });
 
-  test('leaves nothing behind when its record cannot be saved', async () => {
+  test('leaves no file or record when its record cannot be saved', async () => {
     const phone = await openFonts();
     failStorage(phone, 'multiSet');
 

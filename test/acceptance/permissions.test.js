@@ -63,7 +63,7 @@ describe('the first run', () => {
     expect(screen.getByText(/Allow restricted settings/)).toBeVisible();
   });
 
-  test('gives way to a note that another app shares', async () => {
+  test('is replaced by a note that another app shares', async () => {
     const phone = new FakePhone(NO_PERMISSIONS);
 
     await sendCommand(phone, {type: 'newNote', text: 'milk', title: null});

@@ -1,4 +1,4 @@
-import {installApp, perform, startProcess} from '../helpers/app';
+import {installApp, performAction, startProcess} from '../helpers/app';
 import {pressButton, toggleSwitch} from '../helpers/controls';
 import {typeText} from '../helpers/keyboard';
 import {chooseRowAction, openSettings} from '../helpers/manager';
@@ -108,7 +108,7 @@ describe('with "Show notification" off, the service', () => {
     await pressButton('Close');
     expect(phone.deviceState.isServiceRunning).toBe(true);
 
-    await perform(unblockStorage);
+    await performAction(unblockStorage);
     expect(phone.deviceState.isServiceRunning).toBe(false);
   });
 

@@ -1,4 +1,4 @@
-import {perform} from '../helpers/app';
+import {performAction} from '../helpers/app';
 import {
   getDialog,
   getToast,
@@ -86,7 +86,7 @@ test('notes are hidden while the share sheet is open', async () => {
   await chooseMenuItem('Share');
   expect(listNoteLabels()).toEqual([]);
 
-  await perform(closeShareSheet);
+  await performAction(closeShareSheet);
   expect(listNoteLabels()).toEqual(['Shop']);
 });
 

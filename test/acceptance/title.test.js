@@ -1,12 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {perform} from '../helpers/app';
+import {performAction} from '../helpers/app';
 import {fillField, getDialog, pressButton} from '../helpers/controls';
 import {listRowLabels} from '../helpers/manager';
 import {chooseMenuItem, setTitle} from '../helpers/note';
 import {SEED_TIMESTAMP, floatNotes, launchWithNotes} from '../helpers/seed';
 import {getStoredNote} from '../helpers/stored_data';
 import {NOTE_SURFACES} from '../helpers/surfaces';
-import {pressBack} from '../helpers/system';
+import {pressBack, sendCommand, setOverlayPermission} from '../helpers/system';
 import {listNoteLabels} from '../helpers/windows';
 
 describe.each(NOTE_SURFACES)('the title %s', (_, showNote) => {
@@ -46,7 +46,7 @@ describe.each(NOTE_SURFACES)('the title %s', (_, showNote) => {
 describe('the title dialog', () => {
   function pressEnter() {
     const field = screen.getByLabelText('Title');
-    return perform(() => fireEvent(field, 'submitEditing'));
+    return performAction(() => fireEvent(field, 'submitEditing'));
   }
 
   test('saves 60 characters on Enter', async () => {
@@ -91,3 +91,26 @@ describe('the title dialog', () => {
     },
   );
 });
+
+test.each([
+  ['New note', phone => sendCommand(phone, {type: 'newNote'})],
+  ['Hide all', phone => sendCommand(phone, {type: 'hideAll'})],
+  [
+    'a refused share',
+    phone => sendCommand(phone, {type: 'newNote', errorCode: 'empty'}),
+  ],
+  ['a revoked permission', phone => setOverlayPermission(phone, false)],
+])(
+  'a typed title is saved when %s closes its dialog',
+  async (_, closeDialog) => {
+    const phone = await floatNotes([{title: 'Shop'}]);
+    await chooseMenuItem('Edit title');
+    await fillField('Title', 'Weekend');
+
+    await closeDialog(phone);
+
+    expect(JSON.parse(phone.storedValues.get('note:seed0')).title).toBe(
+      'Weekend',
+    );
+  },
+);

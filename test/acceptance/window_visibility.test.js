@@ -249,3 +249,12 @@ describe('the overlay permission', () => {
     expect(screen.getByText(/can't float over other apps/)).toBeVisible();
   });
 });
+
+test('after Hide all, the Manager offers to show the notes again', async () => {
+  const phone = await launchWithNotes(['milk']);
+  await sendCommand(phone, {type: 'hideAll'});
+
+  await pressButton('Show all');
+
+  expect(listWindows('note')).toHaveLength(1);
+});

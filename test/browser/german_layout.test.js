@@ -20,8 +20,20 @@ const SCENE_NAMES = [
 ];
 // The user's own text may be ellipsized.
 const NOTE_TEXTS = SAMPLE_NOTES.flatMap(note => note.de);
+// A screen title has a maxFontSizeMultiplier, which the preview cannot apply.
+const CAPPED_LABELS = ['Berechtigungen'];
 
 const {launchApp} = setUpPreview();
+
+async function showScene(sceneName) {
+  const scene = SCENES.find(({name}) => name === sceneName);
+  const app = await launchApp({
+    notes: scene.notes,
+    deviceState: {...scene.deviceState, locale: 'de-DE'},
+  });
+  await runSteps(app, scene.steps, 'de');
+  return app;
+}
 
 async function listClippedLabels(app) {
   await app.waitUntilStable();
@@ -41,16 +53,23 @@ test('listClippedTexts reports an ellipsized title', async () => {
 test.each(SCENE_NAMES)(
   'no German label is cut off at 360 or 320 dp in the scene %s',
   async sceneName => {
-    const scene = SCENES.find(({name}) => name === sceneName);
-    const app = await launchApp({
-      notes: scene.notes,
-      deviceState: {...scene.deviceState, locale: 'de-DE'},
-    });
-    await runSteps(app, scene.steps, 'de');
+    const app = await showScene(sceneName);
     const at360 = await listClippedLabels(app);
     await app.selectSetting('Screen', '320 dp');
     const at320 = await listClippedLabels(app);
 
     expect({at360, at320}).toEqual({at360: [], at320: []});
+  },
+);
+
+test.each(SCENE_NAMES)(
+  'no German label is cut off at 200 % font scale in the scene %s',
+  async sceneName => {
+    const app = await showScene(sceneName);
+
+    await app.selectSetting('Font scale', '200 %');
+
+    const labels = await listClippedLabels(app);
+    expect(labels.filter(label => !CAPPED_LABELS.includes(label))).toEqual([]);
   },
 );

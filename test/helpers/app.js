@@ -34,7 +34,7 @@ export function advanceTime(durationMs = 0) {
 }
 
 /** Runs `action`, then everything that follows from it without a delay. */
-export async function perform(action) {
+export async function performAction(action) {
   await act(async () => {
     action();
   });
@@ -116,7 +116,7 @@ export function restartApp(phone) {
 export async function installApp(deviceState) {
   const phone = new FakePhone(deviceState);
   await launchApp(phone);
-  await perform(() =>
+  await performAction(() =>
     fireEvent.press(screen.getByRole('button', {name: /^(Continue|Weiter)$/})),
   );
   return phone;

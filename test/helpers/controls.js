@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {advanceTime, perform} from './app';
+import {advanceTime, performAction} from './app';
 import {getText} from './elements';
 
 // A `scope` is the queries of one surface. It defaults to everything visible.
@@ -8,7 +8,7 @@ const SHEET_CLOSE_DURATION_MS = 1000;
 
 function pressControl(role, name, scope = screen) {
   const control = scope.getByRole(role, {name});
-  return perform(() => fireEvent.press(control));
+  return performAction(() => fireEvent.press(control));
 }
 
 export const pressButton = (name, scope) => pressControl('button', name, scope);
@@ -18,19 +18,19 @@ export const pressMenuItem = name => pressControl('menuitem', name);
 
 export function fillField(label, text) {
   const field = screen.getByLabelText(label);
-  return perform(() => fireEvent.changeText(field, text));
+  return performAction(() => fireEvent.changeText(field, text));
 }
 
 /** Moves a slider and leaves the finger on it. */
 export function dragSlider(label, value) {
   const slider = screen.getByLabelText(label);
-  return perform(() => fireEvent(slider, 'valueChange', value));
+  return performAction(() => fireEvent(slider, 'valueChange', value));
 }
 
 export async function setSlider(label, value) {
   await dragSlider(label, value);
   const slider = screen.getByLabelText(label);
-  await perform(() => fireEvent(slider, 'slidingComplete', value));
+  await performAction(() => fireEvent(slider, 'slidingComplete', value));
 }
 
 export async function closeSheet(buttonName = 'Done') {
@@ -43,7 +43,7 @@ export function runScreenReaderAction(element, label) {
   const {name: actionName} = element.props.accessibilityActions.find(
     action => action.label === label,
   );
-  return perform(() =>
+  return performAction(() =>
     fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}}),
   );
 }

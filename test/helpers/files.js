@@ -1,5 +1,5 @@
 import {Buffer} from 'node:buffer';
-import {perform} from './app';
+import {performAction} from './app';
 import {pressButton} from './controls';
 import {openSettings} from './manager';
 
@@ -22,7 +22,7 @@ export const IMAGE_FILE = createFile(
 
 /** The answers are described in test/fakes/documents.js. */
 export function answerPicker(phone, answer) {
-  return perform(() => phone.answerPicker(answer));
+  return performAction(() => phone.answerPicker(answer));
 }
 
 /** Imports from the Manager. */

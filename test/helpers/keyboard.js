@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
-import {perform} from './app';
+import {performAction} from './app';
 
 const INPUT_LABEL = /^(Note text|Notiztext)$/;
 
@@ -33,7 +33,7 @@ export function getSelection() {
 
 export function selectRange(start, end = start) {
   selection = {start, end};
-  return perform(() =>
+  return performAction(() =>
     fireEvent(getInput(), 'selectionChange', {nativeEvent: {selection}}),
   );
 }
@@ -49,7 +49,7 @@ function replaceRange(start, end, insertedText) {
   const text = value.slice(0, start) + insertedText + value.slice(end);
   const caretIndex = start + insertedText.length;
   selection = {start: caretIndex, end: caretIndex};
-  return perform(() =>
+  return performAction(() =>
     fireEvent(getInput(), 'change', {nativeEvent: {text, selection}}),
   );
 }

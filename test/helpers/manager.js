@@ -1,5 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {getActivity, layOutSheet, perform} from './app';
+import {getActivity, layOutSheet, performAction} from './app';
 import {fillField, pressButton} from './controls';
 import {getLabel, getText, sortListItems} from './elements';
 
@@ -29,11 +29,11 @@ export function getScreenTitle() {
 }
 
 export function tapRow(label) {
-  return perform(() => fireEvent.press(getRow(label)));
+  return performAction(() => fireEvent.press(getRow(label)));
 }
 
 export async function openRowActions(label) {
-  await perform(() => fireEvent(getRow(label), 'longPress'));
+  await performAction(() => fireEvent(getRow(label), 'longPress'));
   await layOutSheet();
 }
 

@@ -1,5 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {layOutSheet, perform} from './app';
+import {layOutSheet, performAction} from './app';
 import {fillField, pressButton, pressMenuItem} from './controls';
 import {
   findClosest,
@@ -47,15 +47,15 @@ export function getPaperFill(text, scope) {
 }
 
 export function tapCheckbox(text, scope) {
-  return perform(() => fireEvent.press(getLine(text, scope)));
+  return performAction(() => fireEvent.press(getLine(text, scope)));
 }
 
 export function tapLine(text, scope) {
-  return perform(() => fireEvent.press(getLineText(text, scope)));
+  return performAction(() => fireEvent.press(getLineText(text, scope)));
 }
 
 export function longPressLine(text) {
-  return perform(() => fireEvent(getLineText(text), 'longPress'));
+  return performAction(() => fireEvent(getLineText(text), 'longPress'));
 }
 
 function createTouchEvent({dx, dy}, stepIndex) {
@@ -87,7 +87,7 @@ export function swipeLine(text, {dx = 0, dy = 0}) {
     host => host.props.onMoveShouldSetResponderCapture,
   );
   const createEvent = stepIndex => createTouchEvent({dx, dy}, stepIndex);
-  return perform(() => {
+  return performAction(() => {
     let isResponder = false;
     props.onStartShouldSetResponderCapture(createEvent(0));
     for (let stepIndex = 1; stepIndex <= SWIPE_STEP_COUNT; stepIndex += 1) {

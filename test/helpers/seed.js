@@ -1,7 +1,7 @@
 import {serializeNote} from '../../src/storage/serialization';
 import {INITIAL_SETTINGS, SCHEMA_VERSION} from '../../src/storage/schema';
 import {FakePhone} from '../fakes/phone';
-import {parseNotation} from '../unit/notation';
+import {parseNotation} from './notation';
 import {launchApp, startProcess} from './app';
 
 // Local time, like the fake clock, so that no test depends on the time zone.

@@ -1,4 +1,4 @@
-import {formatNotation} from '../unit/notation';
+import {formatNotation} from './notation';
 
 export function getStoredValue(phone, key) {
   return JSON.parse(phone.storedValues.get(key));

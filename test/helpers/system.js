@@ -1,12 +1,12 @@
 import {AppState, DeviceEventEmitter} from 'react-native';
-import {forceStop, perform, startProcess} from './app';
+import {forceStop, performAction, startProcess} from './app';
 
 // What the user does outside the app, and what native code does in response.
 
 beforeEach(() => AppState.addEventListener.mockClear());
 
 export function changeDeviceState(phone, changes) {
-  return perform(() => phone.setDeviceState(changes));
+  return performAction(() => phone.setDeviceState(changes));
 }
 
 export function setOverlayPermission(phone, canDrawOverlays) {
@@ -18,7 +18,9 @@ export function pauseApp() {
   const listeners = AppState.addEventListener.mock.calls
     .filter(([eventName]) => eventName === 'change')
     .map(([, listener]) => listener);
-  return perform(() => listeners.forEach(listener => listener('background')));
+  return performAction(() =>
+    listeners.forEach(listener => listener('background')),
+  );
 }
 
 export async function switchToOtherApp(phone) {
@@ -27,7 +29,7 @@ export async function switchToOtherApp(phone) {
 }
 
 export function switchToApp(phone) {
-  return perform(() => phone.showActivity());
+  return performAction(() => phone.showActivity());
 }
 
 /** Removes the Activity from the recent apps. The process keeps running. */
@@ -39,20 +41,22 @@ export function destroyActivity(phone) {
 /** Only a focusable window learns of a touch outside it. */
 export function touchOutside(phone) {
   const id = phone.deviceState.focusedWindowId;
-  return perform(() => id && phone.events.emit('windowDismissRequested', {id}));
+  return performAction(
+    () => id && phone.events.emit('windowDismissRequested', {id}),
+  );
 }
 
 /** Back goes to the focused window, and otherwise to the Activity. */
 export function pressBack(phone) {
   return phone.deviceState.focusedWindowId
     ? touchOutside(phone)
-    : perform(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    : performAction(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Like native code, it starts the service and a missing process, or else the Activity. */
 export async function sendCommand(phone, command) {
   const isProcessRunning = phone.events.listenerCount('noteRequested') > 0;
-  await perform(() => {
+  await performAction(() => {
     phone.queueCommand(command);
     if (phone.deviceState.canDrawOverlays) {
       phone.setDeviceState({isServiceRunning: true});

@@ -1,6 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 import clamp from 'lodash/clamp';
-import {listWindows, perform} from './app';
+import {listWindows, performAction} from './app';
 import {pressButton} from './controls';
 import {findClosest, getLabel} from './elements';
 
@@ -58,7 +58,7 @@ export function tapBubble(label) {
 
 function endGesture(phone, {id, frame}, gesture, changes) {
   const event = {id, gesture, frame: {...frame, ...changes}};
-  return perform(() => phone.events.emit('windowGestureEnded', event));
+  return performAction(() => phone.events.emit('windowGestureEnded', event));
 }
 
 /** A touch on the window that hits no control. */

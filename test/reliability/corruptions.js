@@ -1,7 +1,7 @@
 import {createVersion1Phone} from '../fixtures/version_1';
 
 /** Each function returns the corrupted raw value, or null for a missing key. */
-export const CORRUPTIONS = {
+const CORRUPTIONS = {
   truncated: rawValue => rawValue.slice(0, -Math.ceil(rawValue.length / 10)),
   'of the wrong type': rawValue => JSON.stringify(rawValue),
   missing: () => null,

@@ -6,7 +6,7 @@ import {
   toggleLine,
   uncheckAll,
 } from '../../src/utils/checklist';
-import {formatNotation, parseNotation} from './notation';
+import {formatNotation, parseNotation} from '../helpers/notation';
 
 const transformNotation = (transform, notation) =>
   formatNotation(transform(parseNotation(notation)));

@@ -2,7 +2,7 @@ import {dependencies} from '../../package.json';
 import licenses from '../../src/screens/licenses.json';
 import {BUILT_IN_FONTS} from '../../src/utils/fonts';
 
-test('About lists the license of every bundled font and dependency', () => {
+test('About lists the license of every bundled font and direct dependency', () => {
   const fontNames = BUILT_IN_FONTS.filter(font => font.fileUri).map(
     font => font.displayName,
   );

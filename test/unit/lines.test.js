@@ -7,7 +7,7 @@ import {
   joinLines,
 } from '../../src/utils/lines';
 import {findTextChange} from '../../src/utils/text_change';
-import {formatNotation, parseNotation} from './notation';
+import {formatNotation, parseNotation} from '../helpers/notation';
 
 /** `textWithCaret` is the editor's new text, with "|" at the caret. */
 function editLines(notation, textWithCaret) {

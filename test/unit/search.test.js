@@ -3,7 +3,7 @@ import {
   findMatchingLine,
   normalizeSearchText,
 } from '../../src/utils/search';
-import {parseNotation} from './notation';
+import {parseNotation} from '../helpers/notation';
 
 function isMatch(query, text) {
   return normalizeSearchText(text).includes(normalizeSearchText(query));

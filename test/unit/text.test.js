@@ -1,5 +1,6 @@
 import {
   createTitle,
+  estimateTappedColumn,
   getInitials,
   isRightToLeft,
   splitFileName,
@@ -68,5 +69,15 @@ describe('splitFileName', () => {
     ['.notes', '.notes', ''],
   ])('%j gives %j and %j', (fileName, baseName, extension) => {
     expect(splitFileName(fileName)).toEqual({baseName, extension});
+  });
+});
+
+describe('estimateTappedColumn', () => {
+  test('is the end of a short line', () => {
+    expect(estimateTappedColumn('rye bread', 0.1)).toBe(9);
+  });
+
+  test('is the end of a word near the tap in a paragraph', () => {
+    expect(estimateTappedColumn('word '.repeat(100), 0.5)).toBe(254);
   });
 });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {formatSharedText} from '../../src/utils/crossout_markers';
 import {createLine} from '../../src/utils/lines';
 import {parseTextFile} from '../../src/utils/text_import';
-import {formatNotation, parseNotation} from './notation';
+import {formatNotation, parseNotation} from '../helpers/notation';
 
 const encodeText = (text, encoding) =>
   new Uint8Array(Buffer.from(text, encoding));

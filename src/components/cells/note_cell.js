@@ -70,7 +70,7 @@ function renderPreviewLine({id, text, crossedOut}, index) {
 
 export const NoteCell = observer(function NoteCell({noteId}) {
   const {t} = useTranslation();
-  const {dialogs, localization, noteList, notes, windows} = useStore();
+  const {dialogs, localization, noteList, notes} = useStore();
   const note = notes.getNote(noteId);
   // Most search keystrokes leave a row's preview as it is.
   const preview = useMemo(
@@ -90,7 +90,7 @@ export const NoteCell = observer(function NoteCell({noteId}) {
   const previewLines = preview.get();
   const status = notes.unsavedIds.has(noteId) ? 'notSaved' : note.state;
   const badge = BADGES[status];
-  const spokenDetails = [
+  const accessibilityHintParts = [
     t(`note.status.${status}`),
     editTime,
     progress.crossedOutCount > 0 && t('note.progress', progress),
@@ -99,7 +99,7 @@ export const NoteCell = observer(function NoteCell({noteId}) {
 
   function openNote() {
     Keyboard.dismiss();
-    windows.openNote(noteId);
+    noteList.openRow(noteId);
   }
 
   function openActions() {
@@ -110,7 +110,7 @@ export const NoteCell = observer(function NoteCell({noteId}) {
   return (
     <Card
       label={label}
-      accessibilityHint={spokenDetails.filter(Boolean).join(', ')}
+      accessibilityHint={accessibilityHintParts.filter(Boolean).join(', ')}
       accessibilityActions={[{name: 'longpress', label: t('manager.actions')}]}
       onAccessibilityAction={openActions}
       onPress={openNote}

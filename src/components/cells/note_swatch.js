@@ -28,7 +28,7 @@ const Bar = styled.View`
   background-color: ${({$colors}) => $colors.titleBar};
 `;
 
-// The swatch has a fixed size, and its row speaks the progress.
+// The swatch has a fixed size, and its row announces the progress.
 const Progress = styled.Text.attrs({allowFontScaling: false})`
   font-size: ${({children}) => (children.length > 5 ? 10 : 15)}px;
   font-weight: 700;

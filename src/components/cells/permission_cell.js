@@ -19,8 +19,13 @@ const IconTile = styled.View`
 `;
 
 const Description = styled.View`
-  flex: 1 1 148px;
+  flex: 1 1 144px;
   padding: 6px 0;
+`;
+
+// Narrow enough to stay beside the German titles at 360 dp.
+const AllowButton = styled(Button)`
+  padding: 0 ${spacing.m}px;
 `;
 
 const Status = styled.View`
@@ -48,7 +53,7 @@ export function PermissionCell({Icon, title, purpose, isGranted, onRequest}) {
             <LabelText $color="success">{t('permissions.allowed')}</LabelText>
           </Status>
         ) : (
-          <Button
+          <AllowButton
             label={t('permissions.allowNamed', {name: title})}
             title={t('permissions.allow')}
             onPress={onRequest}

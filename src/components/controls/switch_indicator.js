@@ -1,7 +1,7 @@
 import {Animated} from 'react-native';
 import styled from 'styled-components/native';
 import {getColor} from '../../theme/selectors';
-import {useAnimatedTarget} from '../use_animated_target';
+import {useAnimatedTarget} from '../motion';
 
 const THUMB_SIZE = 20;
 const THUMB_TRAVEL = 20;

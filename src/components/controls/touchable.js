@@ -4,7 +4,7 @@ import {getColor} from '../../theme/selectors';
 
 const CLIP_TO_CORNERS = {overflow: 'hidden'};
 
-export const PressedLayer = styled.View`
+const PressedLayer = styled.View`
   position: absolute;
   inset: 0;
   background-color: ${getColor('pressed')};

@@ -32,7 +32,8 @@ const Card = styled(Appear)`
 
 const Content = styled.View`
   gap: ${spacing.m}px;
-  padding: ${spacing.xl}px ${spacing.xl}px 0;
+  padding: ${({$isCompact}) => ($isCompact ? spacing.s : spacing.xl)}px
+    ${spacing.xl}px 0;
 `;
 
 const Actions = styled.View`
@@ -40,23 +41,30 @@ const Actions = styled.View`
   flex-wrap: wrap;
   justify-content: flex-end;
   gap: ${spacing.xs}px;
-  padding: ${spacing.m}px;
+  padding: ${({$isCompact}) => ($isCompact ? 0 : spacing.m)}px ${spacing.m}px;
 `;
 
-/** Without `onScrimPress`, a touch outside leaves the dialog open. */
-export function Dialog({title, message, actions, onScrimPress, children}) {
+/** Without `onScrimPress`, a touch outside leaves it open. `isCompact` hides the title. */
+export function Dialog({
+  title,
+  message,
+  actions,
+  isCompact = false,
+  onScrimPress,
+  children,
+}) {
   return (
     <Overlay $insets={useSafeAreaInsets()}>
       <Scrim onPress={onScrimPress} />
       <Card style={shadows.raised} role="dialog" aria-label={title} aria-modal>
         <ScrollView keyboardShouldPersistTaps="handled">
-          <Content>
-            <HeadingText role="heading">{title}</HeadingText>
+          <Content $isCompact={isCompact}>
+            {!isCompact && <HeadingText role="heading">{title}</HeadingText>}
             {message && <BodyText $color="textMuted">{message}</BodyText>}
             {children}
           </Content>
         </ScrollView>
-        <Actions>{actions}</Actions>
+        <Actions $isCompact={isCompact}>{actions}</Actions>
       </Card>
     </Overlay>
   );

@@ -1,37 +1,34 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_TITLE_LENGTH} from '../../utils/limits';
 import {ACTIVITY_SURFACE_ID} from '../../utils/surface_ids';
-import {createTitle} from '../../utils/text';
 import {useStore, useSurfaceId} from '../context';
 import {Button} from '../controls/button';
 import {TextField} from '../controls/text_field';
 import {Dialog} from './dialog';
 
+// On a shorter screen, the keyboard leaves room for the field and the buttons only.
+const MIN_HEIGHT_FOR_HEADING = 440;
+
 export const TitleDialog = observer(function TitleDialog({noteId}) {
   const {t} = useTranslation();
   const {device, dialogs, notes} = useStore();
   const surfaceId = useSurfaceId();
-  const savedTitle = notes.getNote(noteId).title;
-  const [title, setTitle] = useState(savedTitle);
+  const title = dialogs.titleDraft ?? notes.getNote(noteId).title;
   const {length} = title.trim();
   const isTooLong = length > MAX_TITLE_LENGTH;
   const hasFocus =
     surfaceId === ACTIVITY_SURFACE_ID || device.focusedWindowId === surfaceId;
 
   function saveTitle() {
-    if (isTooLong) {
-      return;
+    if (!isTooLong) {
+      dialogs.saveAndDismissDialog();
     }
-    if (title !== savedTitle) {
-      notes.editNote(noteId, {title: createTitle(title)});
-    }
-    dialogs.dismissDialog();
   }
 
   return (
     <Dialog
+      isCompact={device.bounds.height < MIN_HEIGHT_FOR_HEADING}
       title={t('menu.editTitle')}
       actions={
         <>
@@ -60,7 +57,7 @@ export const TitleDialog = observer(function TitleDialog({noteId}) {
         })}
         hasError={isTooLong}
         value={title}
-        onChangeText={setTitle}
+        onChangeText={dialogs.setTitleDraft}
         onSubmitEditing={saveTitle}
         submitBehavior="submit"
         enterKeyHint="done"

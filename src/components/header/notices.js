@@ -1,14 +1,18 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {useStore} from '../context';
-import {ExclamationTriangleIcon, Square2StackIcon} from '../icons';
+import {
+  ExclamationTriangleIcon,
+  EyeSlashIcon,
+  Square2StackIcon,
+} from '../icons';
 import {Banner} from '../layout/banner';
 
 /** The banners at the top of the Manager. */
 export const Notices = observer(function Notices() {
   const {t} = useTranslation();
   const store = useStore();
-  const {device, unreadableCount} = store;
+  const {device, notes, unreadableCount, windows} = store;
   return (
     <>
       {!device.canDrawOverlays && (
@@ -17,6 +21,14 @@ export const Notices = observer(function Notices() {
           message={t('manager.permissionMissing')}
           actionLabel={t('permissions.allow')}
           onAction={() => device.openOverlaySettings()}
+        />
+      )}
+      {windows.areAllHidden && notes.windowStates.length > 0 && (
+        <Banner
+          Icon={EyeSlashIcon}
+          message={t('manager.notesHidden')}
+          actionLabel={t('notification.showAll')}
+          onAction={() => windows.showAll()}
         />
       )}
       {unreadableCount > 0 && (

@@ -1,5 +1,5 @@
 import {Animated} from 'react-native';
-import {useAnimatedTarget} from '../use_animated_target';
+import {useAnimatedTarget} from '../motion';
 
 /** Scales in on mount. It never fades, so a stalled animation hides nothing. */
 export function Appear({style, ...props}) {

@@ -9,6 +9,8 @@ import {useStore} from '../context';
 const PAPER_OUTLINE =
   'M6 0h108a6 6 0 0 1 6 6v88a22 22 0 0 1-22 22H6a6 6 0 0 1-6-6V6a6 6 0 0 1 6-6z';
 const TITLE_BAR_OUTLINE = 'M6 0h108a6 6 0 0 1 6 6v12H0V6a6 6 0 0 1 6-6z';
+const NOTES_MIN_HEIGHT = 520;
+const FLOATING_MIN_HEIGHT = 660;
 const LINE_WIDTHS = [66, 44, 56];
 const PHONE_LINE_YS = [92, 110, 128, 146, 164, 182];
 
@@ -50,8 +52,8 @@ function Paper({paperColor, transform}) {
   );
 }
 
-/** On a low screen or with large text, an illustration would push the content out of view. */
-function useHasRoom(minHeight) {
+/** On a short screen or with large text, an illustration would push the content out of view. */
+function useHasMinHeight(minHeight) {
   return (
     useStore().device.bounds.height / PixelRatio.getFontScale() >= minHeight
   );
@@ -59,7 +61,7 @@ function useHasRoom(minHeight) {
 
 export const NotesIllustration = observer(function NotesIllustration() {
   return (
-    useHasRoom(520) && (
+    useHasMinHeight(NOTES_MIN_HEIGHT) && (
       <Svg width={210} height={156} aria-hidden>
         <Paper
           paperColor={PAPER_COLORS.blue}
@@ -77,7 +79,7 @@ export const NotesIllustration = observer(function NotesIllustration() {
 export const FloatingIllustration = observer(function FloatingIllustration() {
   const {colors} = useTheme();
   return (
-    useHasRoom(660) && (
+    useHasMinHeight(FLOATING_MIN_HEIGHT) && (
       <Svg width={264} height={212} aria-hidden>
         <Rect
           x={62}

@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useRef} from 'react';
+import {observer} from 'mobx-react-lite';
+import {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {sizes} from '../../theme/tokens';
@@ -33,13 +34,38 @@ const Backdrop = styled.Pressable.attrs({accessible: false, focusable: false})`
 
 const getLineKey = line => line.id;
 
-/** The view mode. `scrollOffsetRef` carries the offset to and from the edit mode. */
-export function LineList({note, scrollOffsetRef}) {
+/** The view mode. */
+export const LineList = observer(function LineList({
+  note,
+  initialOffset,
+  onScroll,
+}) {
   const {t} = useTranslation();
-  const {editor} = useStore();
+  const {editor, scrolling} = useStore();
   const surfaceId = useSurfaceId();
   const listRef = useRef(null);
+  const isLoadedRef = useRef(false);
   const {id: noteId, lines, locked} = note;
+  const requestedLineId = scrolling.getRequestedLineId(noteId);
+
+  const revealRequestedLine = useCallback(() => {
+    if (requestedLineId && isLoadedRef.current) {
+      const index = lines.findIndex(line => line.id === requestedLineId);
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: false,
+      });
+      scrolling.clearRequest();
+    }
+  }, [lines, requestedLineId, scrolling]);
+  useEffect(revealRequestedLine, [revealRequestedLine]);
+
+  function scrollAfterLoad() {
+    isLoadedRef.current = true;
+    listRef.current?.scrollToOffset({offset: initialOffset, animated: false});
+    revealRequestedLine();
+  }
 
   const renderLine = useCallback(
     ({item}) => <LineRow noteId={noteId} line={item} isLocked={locked} />,
@@ -68,16 +94,9 @@ export function LineList({note, scrollOffsetRef}) {
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardShouldPersistTaps="always"
-        onLoad={() =>
-          listRef.current?.scrollToOffset({
-            offset: scrollOffsetRef.current,
-            animated: false,
-          })
-        }
-        onScroll={event => {
-          scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-        }}
+        onLoad={scrollAfterLoad}
+        onScroll={onScroll}
       />
     </Backdrop>
   );
-}
+});

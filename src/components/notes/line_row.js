@@ -1,8 +1,9 @@
-import {memo} from 'react';
+import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {hasCheckbox, toggleLine} from '../../utils/checklist';
 import {getLineEndIndex} from '../../utils/lines';
+import {estimateTappedColumn} from '../../utils/text';
 import {useStore, useSurfaceId} from '../context';
 import {Touchable} from '../controls/touchable';
 import {Gutter} from './gutter';
@@ -28,9 +29,17 @@ export const LineRow = memo(function LineRow({noteId, line, isLocked}) {
   const {t} = useTranslation();
   const {clipboard, editor, history, notes} = useStore();
   const surfaceId = useSurfaceId();
+  const textHeightRef = useRef(0);
+  const tapYRef = useRef(null);
 
   function editLine() {
-    const caretIndex = getLineEndIndex(notes.getNote(noteId).lines, line.id);
+    const lineEnd = getLineEndIndex(notes.getNote(noteId).lines, line.id);
+    const heightFraction =
+      tapYRef.current === null ? 1 : tapYRef.current / textHeightRef.current;
+    const caretIndex =
+      lineEnd -
+      line.text.length +
+      estimateTappedColumn(line.text, heightFraction);
     editor.startEditing(noteId, surfaceId, caretIndex);
   }
 
@@ -73,6 +82,12 @@ export const LineRow = memo(function LineRow({noteId, line, isLocked}) {
         onLongPress={copyLine}>
         <Gutter hasCheckbox isChecked={line.crossedOut} />
         <TextArea
+          onLayout={event => {
+            textHeightRef.current = event.nativeEvent.layout.height;
+          }}
+          onPressIn={event => {
+            tapYRef.current = event.nativeEvent.locationY;
+          }}
           onPress={isLocked ? crossOutLine : editLine}
           onLongPress={copyLine}>
           <LineContent line={line} />

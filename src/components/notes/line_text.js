@@ -21,12 +21,12 @@ export const lineTypography = css`
 `;
 
 /** Keeps text legible over whatever shows through translucent paper. */
-export const paperTextShadow = ({theme: {paper}}) =>
+export const getPaperTextShadow = ({theme: {paper}}) =>
   paper.hasTextShadow ? `text-shadow: 0 0 4px ${paper.colors.paper};` : '';
 
 export const LineText = styled.Text.attrs(TEXT_BREAK_PROPS)`
   ${lineTypography}
-  ${paperTextShadow}
+  ${getPaperTextShadow}
   color: ${({theme: {paper}, $isMuted}) =>
     $isMuted && !paper.hasTextShadow
       ? paper.colors.textMuted

@@ -66,15 +66,21 @@ export function createMenuHandlers(store, noteId, surfaceId) {
   const {clipboard, dialogs, editor, history, notes, sharing, windows} = store;
   const openDialog = (name, props) =>
     dialogs.openDialog(name, {noteId, ...props}, surfaceId);
+  // The popup keeps its items when the edit mode ends, as it does on screen-off.
+  const requireEditMode = action => () => {
+    if (editor.isEditing(noteId, surfaceId)) {
+      action();
+    }
+  };
   const styleHandlers = STYLE_SECTIONS.map(section => [
     section,
     () => openDialog('noteStyle', {section}),
   ]);
   return {
     ...Object.fromEntries(styleHandlers),
-    selectAll: editor.selectAll,
-    cut: clipboard.cutSelection,
-    copy: clipboard.copySelection,
+    selectAll: requireEditMode(editor.selectAll),
+    cut: requireEditMode(clipboard.cutSelection),
+    copy: requireEditMode(clipboard.copySelection),
     paste: () => clipboard.pasteText(noteId, surfaceId),
     minimize: () => windows.minimizeNote(noteId),
     close: () => windows.closeNote(noteId),

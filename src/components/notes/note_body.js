@@ -1,18 +1,23 @@
 import {observer} from 'mobx-react-lite';
-import {useRef} from 'react';
 import {useStore, useSurfaceId} from '../context';
 import {LineList} from './line_list';
 import {NoteInput} from './note_input';
 
 export const NoteBody = observer(function NoteBody({noteId}) {
-  const {editor, notes} = useStore();
+  const {editor, notes, scrolling} = useStore();
   const surfaceId = useSurfaceId();
-  const scrollOffsetRef = useRef(0);
-  const note = notes.getNote(noteId);
-
-  return editor.isEditing(noteId, surfaceId) ? (
-    <NoteInput lines={note.lines} scrollOffsetRef={scrollOffsetRef} />
-  ) : (
-    <LineList note={note} scrollOffsetRef={scrollOffsetRef} />
+  const Body = editor.isEditing(noteId, surfaceId) ? NoteInput : LineList;
+  return (
+    <Body
+      note={notes.getNote(noteId)}
+      initialOffset={scrolling.getOffset(noteId, surfaceId)}
+      onScroll={event =>
+        scrolling.setOffset(
+          noteId,
+          surfaceId,
+          event.nativeEvent.contentOffset.y,
+        )
+      }
+    />
   );
 });

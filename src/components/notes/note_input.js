@@ -44,7 +44,11 @@ const Input = styled.TextInput.attrs({
 `;
 
 /** The edit mode: one input with a plain value, as Android keyboards require. */
-export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
+export const NoteInput = observer(function NoteInput({
+  note: {lines},
+  initialOffset,
+  onScroll,
+}) {
   const {t} = useTranslation();
   const {colors, paper} = useTheme();
   const {editor} = useStore();
@@ -52,7 +56,7 @@ export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
   const [initialSelection, setInitialSelection] = useState(editor.selection);
   const inputRef = useRef(null);
   const scrollRef = useRef(null);
-  const initialOffsetRef = useRef(scrollOffsetRef.current);
+  const initialOffsetRef = useRef(initialOffset);
 
   // The selection prop serves the mount only: on Android, a change of it resets
   // the text and drops its line height.
@@ -77,11 +81,6 @@ export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
     }
   }
 
-  function changeText({nativeEvent, target}) {
-    const caretIndex = nativeEvent.selection?.end ?? target.selectionEnd;
-    editor.changeText(nativeEvent.text, caretIndex);
-  }
-
   return (
     <ScrollView
       ref={scrollRef}
@@ -89,9 +88,7 @@ export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
       keyboardShouldPersistTaps="always"
       onContentSizeChange={restoreScrollOffset}
       scrollEventThrottle={16}
-      onScroll={event => {
-        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-      }}>
+      onScroll={onScroll}>
       <Content>
         {/* First, so that Android creates it before its selection command runs. */}
         <Input
@@ -103,7 +100,9 @@ export const NoteInput = observer(function NoteInput({lines, scrollOffsetRef}) {
           selectionColor={colors.selection}
           value={joinLines(lines)}
           selection={initialSelection}
-          onChange={changeText}
+          onChange={({nativeEvent}) =>
+            editor.changeText(nativeEvent.text, nativeEvent.selection.end)
+          }
           onSelectionChange={event =>
             editor.setSelection(event.nativeEvent.selection)
           }

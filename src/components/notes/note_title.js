@@ -5,7 +5,7 @@ import {getPaperColor} from '../../theme/selectors';
 import {fontSizes, spacing} from '../../theme/tokens';
 import {useStore} from '../context';
 import {LockClosedIcon} from '../icons';
-import {paperTextShadow} from './line_text';
+import {getPaperTextShadow} from './line_text';
 import {useStepActions} from './use_step_actions';
 
 const MOVE_STEPS = {
@@ -27,7 +27,7 @@ const Container = styled.View`
 
 // The title bar has a fixed height, because native code drags the window by it.
 const Label = styled.Text.attrs({numberOfLines: 1, maxFontSizeMultiplier: 1.6})`
-  ${paperTextShadow}
+  ${getPaperTextShadow}
   flex-shrink: 1;
   font-size: ${fontSizes.secondary}px;
   font-weight: 700;
@@ -37,11 +37,11 @@ const Label = styled.Text.attrs({numberOfLines: 1, maxFontSizeMultiplier: 1.6})`
 export const NoteTitle = observer(function NoteTitle({noteId}) {
   const {t} = useTranslation();
   const {colors} = useTheme().paper;
-  const {localization, notes, windows} = useStore();
+  const {frames, localization, notes} = useStore();
   const note = notes.getNote(noteId);
   const label = localization.getNoteLabel(note);
   const moveActions = useStepActions(MOVE_STEPS, step =>
-    windows.stepNoteFrame(noteId, step),
+    frames.stepNoteFrame(noteId, step),
   );
   return (
     <Container

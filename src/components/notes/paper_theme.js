@@ -14,27 +14,21 @@ export const PaperTheme = observer(function PaperTheme({
   const {paperColor, fontId, fontSize, bold, italic} = noteStyle;
   const fontFamily = useStore().fonts.resolveFont(fontId).family;
   const transparency = isOpaque ? 0 : noteStyle.transparency;
+  // Easier to tap: full screen has the room, and a locked list is used with one hand.
+  const hasTallRows = isFullScreen || noteStyle.locked;
   const theme = useMemo(
     () => ({
       paper: createPaperTheme({
         paperColor,
         transparency,
-        isFullScreen,
+        hasTallRows,
         fontFamily,
         fontSize,
         bold,
         italic,
       }),
     }),
-    [
-      paperColor,
-      transparency,
-      isFullScreen,
-      fontFamily,
-      fontSize,
-      bold,
-      italic,
-    ],
+    [paperColor, transparency, hasTallRows, fontFamily, fontSize, bold, italic],
   );
   return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 });

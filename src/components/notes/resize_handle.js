@@ -22,9 +22,9 @@ const Handle = styled.View`
 export function ResizeHandle({noteId}) {
   const {t} = useTranslation();
   const {colors} = useTheme().paper;
-  const {windows} = useStore();
+  const {frames} = useStore();
   const resizeActions = useStepActions(RESIZE_STEPS, step =>
-    windows.stepNoteFrame(noteId, step),
+    frames.stepNoteFrame(noteId, step),
   );
   return (
     <Handle

@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {Animated, PanResponder} from 'react-native';
-import {MOTION_DURATION_MS} from '../../theme/tokens';
+import {useStore} from '../context';
+import {createTransition} from '../motion';
 
 const START_DISTANCE = 12;
 const COMMIT_DISTANCE = 40;
@@ -12,6 +13,7 @@ function isHorizontalDrag(_, {dx, dy}) {
 
 /** Calls `onSwipe` after a horizontal swipe in either direction. */
 export function Swipeable({onSwipe, children}) {
+  const {device} = useStore();
   const [translateX] = useState(() => new Animated.Value(0));
   const onSwipeRef = useRef(onSwipe);
   useEffect(() => {
@@ -19,13 +21,7 @@ export function Swipeable({onSwipe, children}) {
   });
 
   const [panResponder] = useState(() => {
-    function resetPosition() {
-      Animated.timing(translateX, {
-        toValue: 0,
-        duration: MOTION_DURATION_MS,
-        useNativeDriver: true,
-      }).start();
-    }
+    const resetPosition = () => createTransition(translateX, 0, device).start();
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: isHorizontalDrag,
       onPanResponderTerminationRequest: () => false,

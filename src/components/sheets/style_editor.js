@@ -17,7 +17,7 @@ import {FontStyleToggles} from './font_style_toggles';
 import {PaperPicker} from './paper_picker';
 import {StylePreview} from './style_preview';
 
-// On a lower screen the preview scrolls, to leave room for the controls.
+// On a shorter screen the preview scrolls, to leave room for the controls.
 const MIN_HEIGHT_FOR_PINNED_PREVIEW = 520;
 const TRANSPARENCY_STEP = 5;
 

@@ -13,10 +13,13 @@ function findClippedTexts(body) {
   }
 
   function hasBrokenWord(node) {
-    return [...node.data.matchAll(/\p{L}+/gu)].some(({0: word, index}) => {
-      const range = createRange(node, index, index + word.length);
-      return range.getClientRects().length > 1;
-    });
+    // The letter after a soft hyphen is skipped: its range includes the drawn hyphen.
+    return [...node.data.matchAll(/(?<!\u00AD)\p{L}+/gu)].some(
+      ({0: word, index}) => {
+        const range = createRange(node, index, index + word.length);
+        return range.getClientRects().length > 1;
+      },
+    );
   }
 
   /** Whether `element` or an ancestor hides part of `rect` that scrolling cannot reveal. */

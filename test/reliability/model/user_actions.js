@@ -155,7 +155,7 @@ function openNote(simulation, choice, noteId) {
 function createWindowAction(changeWindow) {
   return (simulation, choice, noteId) => {
     if (simulation.store.notes.getNote(noteId).state === 'open') {
-      changeWindow(simulation.store.windows, noteId, choice);
+      changeWindow(simulation.store, noteId, choice);
       expectImmediateSave(simulation);
     }
   };
@@ -263,10 +263,10 @@ const NOTE_ACTIONS = {
   chooseCustomFont,
   dragSlider,
   openNote,
-  minimizeNote: createWindowAction((windows, id) => windows.minimizeNote(id)),
-  closeNote: createWindowAction((windows, id) => windows.closeNote(id)),
-  moveNote: createWindowAction((windows, id, choice) =>
-    windows.setNoteFrame(id, {x: choice, y: choice}),
+  minimizeNote: createWindowAction(({windows}, id) => windows.minimizeNote(id)),
+  closeNote: createWindowAction(({windows}, id) => windows.closeNote(id)),
+  moveNote: createWindowAction(({frames}, id, choice) =>
+    frames.setNoteFrame(id, {x: choice, y: choice}),
   ),
   duplicateNote,
   deleteNote,
