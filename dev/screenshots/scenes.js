@@ -147,6 +147,10 @@ const STARTUP_SCENES = {
 
 const MANAGER_SCENES = {
   manager_empty: {notes: [], steps: [waitForText('manager.empty.title')]},
+  manager_closed_notes: {
+    notes: CLOSED_NOTES,
+    steps: [waitForText('manager.closed')],
+  },
   manager_with_windows: {notes: SAMPLE_NOTES, steps: [waitForRole('checkbox')]},
   manager_unreadable_notice: {
     notes: CLOSED_NOTES,

@@ -11,11 +11,13 @@ import {
 export const ON_SCREEN_HEADER = 'header:onScreen';
 export const CLOSED_HEADER = 'header:closed';
 
+const HEADERS = [ON_SCREEN_HEADER, CLOSED_HEADER];
+
 /** A section without notes has no header. */
 function listItems(sections) {
   return sections.reduce(
-    (items, {header, noteIds}) =>
-      noteIds.length > 0 ? items.concat(header, noteIds) : items,
+    (items, noteIds, index) =>
+      noteIds.length > 0 ? items.concat(HEADERS[index], noteIds) : items,
     [],
   );
 }
@@ -33,8 +35,17 @@ export const NoteList = types
       {equals: hasSameItems},
     );
 
-    // Compared by content, because most keystrokes leave the results as they are.
-    const items = computed(() => listItems(self.matchingSections), {
+    // Most keystrokes in the search field return the same arrays of ids.
+    const matchingSections = computed(
+      () =>
+        self.normalizedQuery === ''
+          ? self.sections
+          : self.sectionSearches.map(findIds => findIds(self.normalizedQuery)),
+      {equals: hasSameItems},
+    );
+
+    // An edit during a search rebuilds those arrays, mostly with the same ids.
+    const items = computed(() => listItems(matchingSections.get()), {
       equals: hasSameItems,
     });
 
@@ -43,6 +54,7 @@ export const NoteList = types
         return normalizeSearchText(self.query.trim());
       },
 
+      /** The note ids under each of HEADERS. */
       get sections() {
         const onScreenIdSet = new Set(onScreenIds.get());
         const onScreen = [];
@@ -50,30 +62,15 @@ export const NoteList = types
         for (const noteId of getRoot(self).notes.idsByRecency) {
           (onScreenIdSet.has(noteId) ? onScreen : closed).push(noteId);
         }
-        return [
-          {header: ON_SCREEN_HEADER, noteIds: onScreen},
-          {header: CLOSED_HEADER, noteIds: closed},
-        ];
+        return [onScreen, closed];
       },
 
       /** Cached while a search is active and no note changes. */
       get sectionSearches() {
         const {records} = getRoot(self).notes;
-        return self.sections.map(({header, noteIds}) => ({
-          header,
-          findNoteIds: createSearch(records.getMany(noteIds)),
-        }));
-      },
-
-      get matchingSections() {
-        const query = self.normalizedQuery;
-        if (query === '') {
-          return self.sections;
-        }
-        return self.sectionSearches.map(({header, findNoteIds}) => ({
-          header,
-          noteIds: findNoteIds(query),
-        }));
+        return self.sections.map(noteIds =>
+          createSearch(records.getMany(noteIds)),
+        );
       },
 
       get items() {

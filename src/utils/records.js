@@ -1,3 +1,7 @@
 export function pickFields(record, fields) {
-  return Object.fromEntries(fields.map(field => [field, record[field]]));
+  const pickedFields = {};
+  for (const field of fields) {
+    pickedFields[field] = record[field];
+  }
+  return pickedFields;
 }

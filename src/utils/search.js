@@ -38,22 +38,32 @@ function getSearchEntry(note) {
   return searchEntries.get(note);
 }
 
+/** `ids` keeps its identity when every entry still matches. */
+function narrowResult(result, query) {
+  const entries = result.entries.filter(({text}) => text.includes(query));
+  const isUnchanged = entries.length === result.entries.length;
+  return {
+    query,
+    entries,
+    ids: isUnchanged ? result.ids : entries.map(({id}) => id),
+  };
+}
+
 /**
- * Returns a function from a non-empty normalized query to the ids of the matching `notes`.
+ * Returns a function from a normalized query to the ids of the matching `notes`.
  * It keeps the results for the prefixes of the last query: typing narrows the
  * previous result, and deleting returns to an earlier one.
  */
 export function createSearch(notes) {
-  let results = [{query: '', entries: notes.map(getSearchEntry)}];
+  const ids = notes.map(note => note.id);
+  let results = [{query: '', entries: notes.map(getSearchEntry), ids}];
   return query => {
     results = results.filter(result => query.startsWith(result.query));
-    let result = results[results.length - 1];
-    if (result.query !== query) {
-      const entries = result.entries.filter(({text}) => text.includes(query));
-      result = {query, entries, ids: entries.map(({id}) => id)};
-      results.push(result);
+    const closestResult = results[results.length - 1];
+    if (closestResult.query !== query) {
+      results.push(narrowResult(closestResult, query));
     }
-    return result.ids;
+    return results[results.length - 1].ids;
   };
 }
 

@@ -25,6 +25,7 @@ const Description = styled.View`
 
 // Narrow enough to stay beside the German titles at 360 dp.
 const AllowButton = styled(Button)`
+  min-width: 80px;
   padding: 0 ${spacing.m}px;
 `;
 

@@ -53,7 +53,7 @@ export const LineList = observer(function LineList({
       const index = lines.findIndex(line => line.id === requestedLineId);
       listRef.current?.scrollToIndex({
         index,
-        viewPosition: 0.5,
+        viewOffset: -BODY_PADDING_TOP,
         animated: false,
       });
       scrolling.clearRequest();
