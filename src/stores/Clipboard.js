@@ -12,14 +12,12 @@ export const Clipboard = types
     const {clipboard} = getEnv(self);
 
     function appendText(noteId, text) {
-      const {history, notes, scrolling, toasts} = getRoot(self);
+      const {history, notes, toasts} = getRoot(self);
       const {lines} = notes.getNote(noteId);
       const usedLength = joinLines(appendLines(lines, createLines(''))).length;
       const fittingText = truncateText(text, MAX_BODY_LENGTH - usedLength);
       if (fittingText !== '') {
-        const addedLines = createLines(fittingText);
-        history.changeLines(noteId, appendLines(lines, addedLines));
-        scrolling.revealLine(noteId, addedLines[0].id);
+        history.addLines(noteId, createLines(fittingText));
       }
       if (fittingText !== text) {
         toasts.showToast('toast.noteFull');

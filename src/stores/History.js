@@ -1,6 +1,7 @@
 import {observable} from 'mobx';
 import {getRoot, types} from 'mobx-state-tree';
 import {hasSameItems} from '../utils/arrays';
+import {appendLines} from '../utils/lines';
 
 const MAX_STEP_COUNT = 100;
 const MAX_NOTE_COUNT = 20;
@@ -79,6 +80,12 @@ export const History = types
       /** Applies a function of utils/checklist.js as one undo step. */
       transformLines(noteId, transform) {
         self.changeLines(noteId, transform(getLines(noteId)));
+      },
+
+      /** Appends `addedLines` as one undo step, and scrolls to the first. */
+      addLines(noteId, addedLines) {
+        self.changeLines(noteId, appendLines(getLines(noteId), addedLines));
+        getRoot(self).scrolling.revealLine(noteId, addedLines[0].id);
       },
 
       /** A keystroke: it joins the previous step unless a pause lies between them. */

@@ -81,6 +81,7 @@ export const NoteList = types
   .actions(self => ({
     setQuery(query) {
       self.query = query;
+      getRoot(self).navigation.setSearching(query !== '');
     },
 
     /** Opens the note of a row, scrolled to the line that matches the query. */

@@ -42,14 +42,8 @@ export const Sharing = types
         : {title: createTitle(title ?? ''), lines: parseText(text)};
     }
 
-    function openNewNote(content) {
-      const {noteList, notes, windows} = getRoot(self);
-      noteList.setQuery('');
-      windows.openNote(notes.addNote(content));
-    }
-
     function appendImportedLines(noteId, importedLines) {
-      const {history, notes, scrolling} = getRoot(self);
+      const {history, notes} = getRoot(self);
       const lines = appendLines(notes.getNote(noteId).lines, importedLines);
       if (joinLines(lines).length > MAX_BODY_LENGTH) {
         throw new InputError(
@@ -57,8 +51,7 @@ export const Sharing = types
           `body would exceed ${MAX_BODY_LENGTH}`,
         );
       }
-      history.changeLines(noteId, lines);
-      scrolling.revealLine(noteId, importedLines[0].id);
+      history.addLines(noteId, importedLines);
     }
 
     return {
@@ -84,7 +77,7 @@ export const Sharing = types
         try {
           const content = yield pickTextFile();
           if (content) {
-            openNewNote(content);
+            getRoot(self).windows.openNewNote(content);
           }
         } catch (error) {
           getRoot(self).dialogs.showError('import', error, ACTIVITY_SURFACE_ID);
@@ -106,9 +99,9 @@ export const Sharing = types
 
       /** Creates a note from what another app shared. */
       receiveContent: flow(function* (command) {
-        const {dialogs} = getRoot(self);
+        const {dialogs, windows} = getRoot(self);
         try {
-          openNewNote(yield readSharedContent(command));
+          windows.openNewNote(yield readSharedContent(command));
         } catch (error) {
           dialogs.showError(
             command.file ? 'import' : 'receive',

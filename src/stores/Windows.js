@@ -64,11 +64,17 @@ export const Windows = types
         return getNoteWindowId(noteId);
       },
 
-      createNote() {
-        const {editor, noteList, notes} = getRoot(self);
-        const noteId = notes.addNote({});
+      /** Adds a note and opens it. Returns {noteId, surfaceId}. */
+      openNewNote(content) {
+        const {noteList, notes} = getRoot(self);
+        const noteId = notes.addNote(content);
         noteList.setQuery('');
-        return editor.startEditing(noteId, self.openNote(noteId), 0);
+        return {noteId, surfaceId: self.openNote(noteId)};
+      },
+
+      createNote() {
+        const {noteId, surfaceId} = self.openNewNote({});
+        return getRoot(self).editor.startEditing(noteId, surfaceId, 0);
       },
 
       minimizeNote(noteId) {

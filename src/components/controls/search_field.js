@@ -33,14 +33,7 @@ export const SearchField = observer(function SearchField() {
   const {colors} = useTheme();
   const {navigation, noteList} = useStore();
 
-  const changeQuery = useCallback(
-    query => {
-      noteList.setQuery(query);
-      navigation.setSearching(query !== '');
-    },
-    [navigation, noteList],
-  );
-  const clearQuery = useCallback(() => changeQuery(''), [changeQuery]);
+  const clearQuery = useCallback(() => noteList.setQuery(''), [noteList]);
 
   useBackHandler(navigation.isOnManager && noteList.query !== '', clearQuery);
   // A query must not outlive its field, which goes with the last note or the Activity.
@@ -54,7 +47,7 @@ export const SearchField = observer(function SearchField() {
         aria-label={t('manager.search')}
         placeholder={t('manager.search')}
         value={noteList.query}
-        onChangeText={changeQuery}
+        onChangeText={noteList.setQuery}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

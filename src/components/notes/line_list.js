@@ -1,31 +1,17 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
-import {sizes} from '../../theme/tokens';
-import {isEmptyBody, joinLines} from '../../utils/lines';
+import {joinLines} from '../../utils/lines';
 import {useStore, useSurfaceId} from '../context';
-import {Touchable} from '../controls/touchable';
 import {LineRow} from './line_row';
-import {
-  BODY_PADDING_BOTTOM,
-  BODY_PADDING_RIGHT,
-  BODY_PADDING_TOP,
-  LineText,
-} from './line_text';
+import {BODY_PADDING_BOTTOM, BODY_PADDING_TOP} from './line_text';
 
 const CONTENT_STYLE = {
   paddingTop: BODY_PADDING_TOP,
   paddingBottom: BODY_PADDING_BOTTOM,
 };
 const NO_SCROLL_ANCHOR = {disabled: true};
-
-const Placeholder = styled(Touchable)`
-  flex: 1;
-  padding: ${BODY_PADDING_TOP}px ${BODY_PADDING_RIGHT}px 0
-    ${sizes.checkboxGutter}px;
-`;
 
 // Receives the taps below the last line.
 const Backdrop = styled.Pressable.attrs({accessible: false, focusable: false})`
@@ -34,13 +20,12 @@ const Backdrop = styled.Pressable.attrs({accessible: false, focusable: false})`
 
 const getLineKey = line => line.id;
 
-/** The view mode. */
+/** The view mode of a note with text. */
 export const LineList = observer(function LineList({
   note,
   initialOffset,
   onScroll,
 }) {
-  const {t} = useTranslation();
   const {editor, scrolling} = useStore();
   const surfaceId = useSurfaceId();
   const listRef = useRef(null);
@@ -74,15 +59,6 @@ export const LineList = observer(function LineList({
 
   const editAtEnd = () =>
     editor.startEditing(noteId, surfaceId, joinLines(lines).length);
-
-  if (isEmptyBody(lines)) {
-    const text = t(locked ? 'note.emptyAndLocked' : 'note.tapToWrite');
-    return (
-      <Placeholder label={text} disabled={locked} onPress={editAtEnd}>
-        <LineText $isMuted>{text}</LineText>
-      </Placeholder>
-    );
-  }
 
   return (
     <Backdrop onPress={editAtEnd}>
