@@ -130,9 +130,9 @@ describe('the language', () => {
 
     expect(getDialog()).toEqual({
       title: 'Diese Notiz löschen?',
-      message: '„Notiz vom 10. Jan.“ wird von diesem Gerät entfernt.',
+      message: '„Notiz, 10. Jan.“ wird von diesem Gerät entfernt.',
     });
-    expect(listRowLabels()).toEqual(['Notiz vom 10. Jan.']);
+    expect(listRowLabels()).toEqual(['Notiz, 10. Jan.']);
   });
 });
 

@@ -214,6 +214,6 @@ describe('the acceptance checks of the specification', () => {
     expect(getScreenTitle()).toBe('Einstellungen');
     expect(getNotification(phone).actions).toContain('Neue Notiz');
     await switchToOtherApp(phone);
-    expect(listNoteLabels()).toEqual(['Notiz vom 10. Jan.']);
+    expect(listNoteLabels()).toEqual(['Notiz, 10. Jan.']);
   });
 });
